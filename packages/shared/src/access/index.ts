@@ -1,0 +1,3 @@
+export * from "./access";
+export * from "./rights";
+export * from "./visibility";

@@ -1,0 +1,23 @@
+export const ENTITY_NAMES = [
+  "project",
+  "company",
+  "member",
+  "substitution",
+  "area",
+  "drawing",
+  "modelSet",
+  "mapLayer",
+  "standardText",
+  "listField",
+  "checklistTemplate",
+  "checklist",
+  "dailyLog",
+  "siteWalk",
+  "voiceNote",
+  "task",
+  "photo",
+  "comment",
+  "historyEntry",
+  "notice",
+] as const;
+export type EntityName = (typeof ENTITY_NAMES)[number];

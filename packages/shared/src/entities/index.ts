@@ -1,0 +1,15 @@
+export * from "./checklist";
+export * from "./dailyLog";
+export * from "./drawing";
+export * from "./entityNames";
+export * as field from "./fields";
+export * from "./history";
+export * from "./lists";
+export * from "./mapLayer";
+export * from "./people";
+export * from "./photo";
+export * from "./project";
+export * from "./rows";
+export * from "./siteWalk";
+export * from "./syncedRow";
+export * from "./task";

@@ -1,0 +1,2 @@
+export * from "./markupSvg";
+export * from "./shapes";

@@ -1,0 +1,12 @@
+export { judgeItem, type Verdict } from "./judgeItem";
+export * from "./judgePush";
+export * from "./ledger";
+export * from "./lookups";
+export { updatePayload } from "./payloads";
+export { newRow } from "./proposal";
+export * from "./readPage";
+export * from "./replay";
+export * from "./retry";
+export { unansweredItems } from "./rules/checklist";
+export { isHandedOver } from "./rules/task";
+export { stampRows } from "./stamping";

@@ -1,0 +1,3 @@
+export * from "./reviews";
+export * from "./status";
+export * from "./taskNumber";

@@ -1,0 +1,48 @@
+/** Why a change is refused. */
+export const rules = {
+  field: {
+    required: "Fill this in.",
+    tooLong: "Use at most {{max}} characters.",
+    tooShort: "Use at least {{min}} characters.",
+    tooMany: "Use at most {{max}} entries.",
+    brokenCharacter: "This holds a character that can't be stored. Type it again.",
+    timeZone: "Choose a time zone such as Europe/London.",
+    email: "Type an email address such as name@example.com.",
+    date: "This is not a valid date.",
+    tileTemplate: "A tile address starts with https:// and holds {z}, {x} and {y}.",
+    markup: "This markup is too large or can't be read.",
+    notSettable: "This can't be set here.",
+    problem: "{{field}}: {{problem}}",
+  },
+  notFound: "{{entity}} not found. It may have been handed to someone else.",
+  alreadyExists: "{{entity}} already exists.",
+  forbidden: "Your role doesn't allow this.",
+  deactivated: "You are no longer a member of this project.",
+  archived: "This project is archived. An admin can reopen it.",
+  deletedArea: "The area {{name}} has been deleted.",
+  deletedCompany: "The company {{name}} has been deleted.",
+  noSuchMove: "That status change isn't possible.",
+  task: {
+    needsCompanyAndArea: "A task needs a responsible company and an area to be open.",
+    personOutsideCompany: "{{name}} doesn't work for the responsible company.",
+    halfPin: "A pin needs a drawing and both of its coordinates.",
+    halfPosition: "A position needs both latitude and longitude.",
+    reviewBeforeHandover: "Reviews can be recorded once the project has a handover date.",
+  },
+  area: {
+    insideItself: "An area can't be moved into itself.",
+    tooDeep: "Areas can be nested {{max}} levels deep at most.",
+    inUse: "{{name}} still holds tasks, drawings, checklists or areas. Move or delete them first.",
+  },
+  company: { inUse: "{{name}} still has members or tasks. Move them to another company first." },
+  member: { lastAdmin: "A project needs an admin. Make someone else an admin first." },
+  substitution: {
+    samePerson: "Nobody can stand in for themselves.",
+    endsBeforeStart: "The last day can't be before the first.",
+  },
+  checklist: {
+    unknownItem: "An answer names an item that isn't on this checklist.",
+    unanswered: "A finished checklist needs an answer to every item.",
+  },
+  dailyLog: { submitted: "This log has been submitted and can't be changed." },
+};
