@@ -1,0 +1,1 @@
+export { default as modelPageHtml } from "../dist/modelPage.js";
