@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ROLES } from "../entities";
 import { email, id, name } from "../entities/fields";
 import { LIMITS } from "../limits";
 import { t } from "../texts";
@@ -32,6 +33,18 @@ export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
 /** Also the body of a sign-out. */
 export const refreshRequestSchema = z.object({ refreshToken: token });
+
+export const invitationPreviewRequestSchema = z.object({ token });
+
+/** What an invitation is for. One to create projects has no project and no role. */
+export const invitationPreviewSchema = z.object({
+  email: z.string(),
+  projectName: z.string().nullable(),
+  role: z.enum(ROLES).nullable(),
+  /** Someone with an account accepts with the password that they have. */
+  hasAccount: z.boolean(),
+});
+export type InvitationPreview = z.infer<typeof invitationPreviewSchema>;
 
 export const acceptInvitationRequestSchema = z.object({ token, name, password: newPassword });
 export type AcceptInvitationRequest = z.infer<typeof acceptInvitationRequestSchema>;
