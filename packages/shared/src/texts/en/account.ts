@@ -1,1 +1,3 @@
-export const account = {};
+export const account = {
+  expired: "Your session has ended. Sign in again; your unsent work is kept.",
+};

@@ -1,0 +1,13 @@
+import type { Member } from "@plumbmark/shared";
+import { eq } from "drizzle-orm";
+import type { Db } from "./database";
+import { listRows, shownField } from "./rows";
+
+export async function findOwnMember(
+  db: Db,
+  projectId: string,
+  userId: string,
+): Promise<Member | null> {
+  const [member] = await listRows(db, projectId, "member", eq(shownField("userId"), userId));
+  return member ?? null;
+}

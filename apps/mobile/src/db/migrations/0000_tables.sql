@@ -1,0 +1,102 @@
+CREATE TABLE `downloads` (
+	`url` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`entityId` text NOT NULL,
+	`label` text NOT NULL,
+	`taskId` text,
+	`isDone` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `downloads_wanted` ON `downloads` (`isDone`,`kind`);--> statement-breakpoint
+CREATE TABLE `memos` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`projectId` text NOT NULL,
+	`entity` text NOT NULL,
+	`entityId` text NOT NULL,
+	`op` text NOT NULL,
+	`payload` text NOT NULL,
+	`editedAt` text NOT NULL,
+	`createdRow` text,
+	`subjectId` text NOT NULL,
+	`label` text NOT NULL,
+	`state` text DEFAULT 'waiting' NOT NULL,
+	`message` text,
+	`attempts` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_state` ON `outbox` (`state`,`projectId`);--> statement-breakpoint
+CREATE INDEX `outbox_row` ON `outbox` (`entityId`);--> statement-breakpoint
+CREATE INDEX `outbox_subject` ON `outbox` (`subjectId`);--> statement-breakpoint
+CREATE TABLE `projectCards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`summary` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pulls` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL,
+	`completedAt` text,
+	`isRestarting` integer NOT NULL,
+	`serverTime` text NOT NULL,
+	`clockError` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rows` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`id` text NOT NULL,
+	`projectId` text NOT NULL,
+	`rootId` text,
+	`shown` text NOT NULL,
+	`isEdited` integer DEFAULT false NOT NULL,
+	`serverCopy` text,
+	`isStale` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `rows_id` ON `rows` (`id`,`entity`);--> statement-breakpoint
+CREATE INDEX `rows_project` ON `rows` (`projectId`,`entity`,`rootId`);--> statement-breakpoint
+CREATE TABLE `taskIndex` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`projectId` text NOT NULL,
+	`number` integer,
+	`status` text NOT NULL,
+	`type` text NOT NULL,
+	`areaId` text,
+	`responsibleCompanyId` text,
+	`responsibleMemberId` text,
+	`dueDate` text,
+	`drawingId` text,
+	`pinX` real,
+	`pinY` real,
+	`lat` real,
+	`lng` real,
+	`standardTextId` text,
+	`checklistId` text,
+	`createdBy` text,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`);--> statement-breakpoint
+CREATE INDEX `taskIndex_drawing` ON `taskIndex` (`drawingId`);--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`projectId` text NOT NULL,
+	`entity` text NOT NULL,
+	`entityId` text NOT NULL,
+	`path` text NOT NULL,
+	`label` text NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`message` text,
+	`attempts` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `uploads_row` ON `uploads` (`entityId`);--> statement-breakpoint
+CREATE INDEX `uploads_state` ON `uploads` (`state`,`attempts`);
