@@ -1,1 +1,3 @@
+export * from "./mapAddress";
+export * from "./readCapabilities";
 export * from "./tileTemplate";
