@@ -1,0 +1,88 @@
+import { LIMITS } from "@plumbmark/shared/limits";
+import { t } from "@plumbmark/shared/texts";
+import { Color, Matrix4, SRGBColorSpace } from "three";
+import {
+  IFCELEMENT,
+  IFCFEATUREELEMENTSUBTRACTION,
+  IFCPROXY,
+  IFCSITE,
+  IFCVIRTUALELEMENT,
+  type FlatMesh,
+  type PlacedGeometry,
+} from "web-ifc";
+import { UnusableFile } from "../conversion";
+import { linesOfClass, type IfcFile } from "./ifcFile";
+import { readMapConversion } from "./mapConversion";
+import type { Colour, Element, Model, Part } from "./model";
+import { shapeReader } from "./shapeReader";
+
+const MAX_TRIANGLES = 30_000_000;
+const UNSTYLED_COLOUR: Colour = [180, 180, 176, 255];
+/** Glass is often exported as wholly clear, and must still be seen to be tapped. */
+const MIN_OPACITY = 0.25;
+
+export async function readModel(ifc: IfcFile): Promise<Model> {
+  const readShape = await shapeReader(ifc);
+  const toMap = readMapConversion(ifc);
+  const elementsByLine = readElements(ifc);
+  const parts: Part[] = [];
+  let triangles = 0;
+
+  ifc.api.StreamMeshes(ifc.modelId, [...elementsByLine.keys()], (mesh, elementIndex) => {
+    for (const geometry of geometriesOf(mesh)) {
+      const shape = readShape(geometry.geometryExpressID);
+      if (!shape || !geometry.flatTransformation.every(Number.isFinite)) continue;
+      const placement = new Matrix4().fromArray(geometry.flatTransformation).premultiply(toMap);
+      parts.push({ elementIndex, shape, placement, colour: colourOf(geometry) });
+      triangles += shape.indices.length / 3;
+    }
+    if (triangles > MAX_TRIANGLES) {
+      throw new UnusableFile(t("models.tooDetailed", { millions: MAX_TRIANGLES / 1e6 }));
+    }
+  });
+
+  const elements = [...elementsByLine.values()];
+  const drawn = new Set(parts.map((part) => part.elementIndex));
+  return { elements, parts, notDrawn: elements.length - drawn.size };
+}
+
+/** What is built, and the terrain. Rooms, zones and openings would hide it. */
+function readElements(ifc: IfcFile): Map<number, Element> {
+  const linesOf = (classes: number[]): number[] =>
+    classes.flatMap((ifcClass) => linesOfClass(ifc, ifcClass));
+  const unbuilt = new Set(linesOf([IFCFEATUREELEMENTSUBTRACTION, IFCVIRTUALELEMENT]));
+  const elements = new Map<number, Element>();
+
+  for (const line of linesOf([IFCELEMENT, IFCPROXY, IFCSITE])) {
+    if (unbuilt.has(line)) continue;
+    const { type, arguments: attributes } = ifc.api.GetRawLineData(ifc.modelId, line);
+    const [globalId, , name, , , , representation] = attributes;
+    if (!representation) continue;
+    elements.set(line, {
+      globalId: textOf(globalId),
+      name: textOf(name) || ifc.api.GetNameFromTypeCode(type),
+    });
+  }
+  return elements;
+}
+
+/** As a task would store it, so that the task finds its element again. */
+function textOf(attribute: { value: unknown } | null): string {
+  return String(attribute?.value ?? "")
+    .slice(0, LIMITS.nameLength)
+    .trim();
+}
+
+function geometriesOf({ geometries }: FlatMesh): PlacedGeometry[] {
+  return Array.from({ length: geometries.size() }, (_, index) => geometries.get(index));
+}
+
+function colourOf({ color, hasColor }: PlacedGeometry): Colour {
+  if (!hasColor) return UNSTYLED_COLOUR;
+  const { r, g, b } = new Color().setRGB(color.x, color.y, color.z, SRGBColorSpace);
+  return [toByte(r), toByte(g), toByte(b), toByte(Math.max(color.w, MIN_OPACITY))];
+}
+
+function toByte(fraction: number): number {
+  return Math.round(Math.min(fraction, 1) * 255);
+}

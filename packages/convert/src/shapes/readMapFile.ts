@@ -1,0 +1,58 @@
+import { readFile } from "node:fs/promises";
+import { t } from "@plumbmark/shared/texts";
+import { kml } from "@tmcw/togeojson";
+import { DOMParser, type Document } from "@xmldom/xmldom";
+import { UnusableFile } from "../conversion";
+
+/** Prefixes that exporters use without declaring them. */
+const OFTEN_UNDECLARED = {
+  gx: "http://www.google.com/kml/ext/2.2",
+  xsi: "http://www.w3.org/2001/XMLSchema-instance",
+};
+
+/** A GeoJSON or KML file as GeoJSON, not yet checked. */
+export async function readMapFile(path: string): Promise<unknown> {
+  const text = new TextDecoder().decode(await readFile(path)).trim();
+  if (text.startsWith("{")) return parseJson(text);
+  if (text.startsWith("<")) return parseKml(text);
+  if (text.startsWith("PK")) throw new UnusableFile(t("maps.file.zipped"));
+  throw new UnusableFile(t("maps.file.unknownFormat"));
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new UnusableFile(t("maps.file.brokenJson"), { cause });
+  }
+}
+
+function parseKml(text: string): unknown {
+  const document = parseXml(text);
+  const root = document.documentElement;
+  if (!["kml", "Document", "Folder", "Placemark"].includes(root?.localName ?? "")) {
+    throw new UnusableFile(t("maps.file.unknownFormat"));
+  }
+  // togeojson splits positions at spaces, and would drop "10.7, 59.9", which Google Earth accepts.
+  for (const element of document.getElementsByTagName("coordinates")) {
+    element.textContent = (element.textContent ?? "")
+      .split(",")
+      .map((part) => part.trim())
+      .join(",");
+  }
+  // Only placemarks are shapes. togeojson would draw the frame of a picture or a link as an area.
+  for (const tag of ["GroundOverlay", "NetworkLink"]) {
+    for (const element of [...document.getElementsByTagName(tag)]) {
+      element.parentNode?.removeChild(element);
+    }
+  }
+  return kml(document);
+}
+
+function parseXml(text: string): Document {
+  try {
+    return new DOMParser({ xmlns: OFTEN_UNDECLARED }).parseFromString(text, "text/xml");
+  } catch (cause) {
+    throw new UnusableFile(t("maps.file.brokenKml"), { cause });
+  }
+}
