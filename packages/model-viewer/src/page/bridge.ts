@@ -1,0 +1,26 @@
+import type { PageCommand, PageEvent } from "../messages";
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(message: string): void };
+  }
+}
+
+export function tellApp(event: PageEvent): void {
+  window.ReactNativeWebView?.postMessage(JSON.stringify(event));
+}
+
+/** Runs the app's commands one after another, so that a "select" waits for its "show". */
+export function obeyApp(run: (command: PageCommand) => Promise<void> | void): void {
+  let queue = Promise.resolve();
+  const enqueue = ({ data }: MessageEvent<string>): void => {
+    queue = queue.then(() => run(JSON.parse(data))).catch(giveUp);
+  };
+  // Android sends the event to the document without bubbling, so catch it on its way down.
+  window.addEventListener("message", enqueue, { capture: true });
+}
+
+export function giveUp(error: unknown): void {
+  console.error(error);
+  tellApp({ type: "failed", disciplineId: null });
+}
