@@ -6,9 +6,13 @@ import type { Sqlite, SqlValue } from "../../../apps/mobile/src/device";
 /** A killed app runs no further, so what it was waiting for neither succeeds nor fails. */
 const never = () => new Promise<never>(() => undefined);
 
-/** better-sqlite3 binds every number as a float; the phone binds whole ones as integers. */
-function toBinding(value: SqlValue) {
-  return typeof value === "number" && Number.isSafeInteger(value) ? BigInt(value) : value;
+/** better-sqlite3 keeps the first Jest file's error class, which is no Error in a later one. */
+function withPlainErrors<Result>(run: () => Result): Result {
+  try {
+    return run();
+  } catch (error) {
+    throw new Error(String(error), { cause: error });
+  }
 }
 
 export function nodeDatabases(folder: string) {
@@ -25,19 +29,18 @@ export function nodeDatabases(folder: string) {
       return statement;
     }
 
+    function query(sql: string, params: SqlValue[]) {
+      const statement = prepared(sql);
+      if (isFull && !statement.readonly) throw new Error("database or disk is full");
+      if (statement.reader) return statement.raw().all(params);
+      statement.run(params);
+      return [];
+    }
+
     return {
-      async query(sql, params) {
-        if (isClosed) return never();
-        const statement = prepared(sql);
-        if (isFull && !statement.readonly) throw new Error("database or disk is full");
-        if (statement.reader) return statement.raw().all(params.map(toBinding));
-        statement.run(params.map(toBinding));
-        return [];
-      },
-      async exec(sql) {
-        if (isClosed) return never();
-        database.exec(sql);
-      },
+      query: async (sql, params) =>
+        isClosed ? never() : withPlainErrors(() => query(sql, params)),
+      exec: async (sql) => (isClosed ? never() : withPlainErrors(() => void database.exec(sql))),
     };
   }
 
