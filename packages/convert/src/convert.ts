@@ -28,12 +28,14 @@ async function convertByFormat(job: ConversionJob): Promise<Conversion> {
       const { convertImage } = await import("./sheets/convertImage");
       return { outcome: "sheets", format, sheets: [await convertImage(job)] };
     }
+    case "dwg": {
+      const { convertDwg } = await import("./dwg/convertDwg");
+      return { outcome: "sheets", format, sheets: [await convertDwg(job)] };
+    }
     case "ifc":
     case "rvt": {
       const { convertModel } = await import("./models/convertModel");
       return convertModel(job, format);
     }
-    default:
-      throw new Error(`No converter reads ${format}.`);
   }
 }

@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
-import { t } from "@plumbmark/shared";
+import { t } from "@plumbmark/shared/texts";
 import { fileTypeFromFile } from "file-type";
 import { UnusableFile } from "./conversion";
 

@@ -2,7 +2,7 @@ import { type ChildProcess, fork } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
 import { pathToFileURL } from "node:url";
-import { t } from "@plumbmark/shared";
+import { t } from "@plumbmark/shared/texts";
 import type { Conversion, ConversionJob } from "../conversion";
 
 export const CONVERSION_TIME_LIMIT_MS = 15 * 60_000;

@@ -1,13 +1,14 @@
 import { readFile } from "node:fs/promises";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
-import { type Size, t } from "@plumbmark/shared";
+import { t } from "@plumbmark/shared/texts";
+import type { Size } from "@plumbmark/shared/tiles";
 import { type ConversionJob, type Sheet, UnusableFile } from "../conversion";
-import { cappedSize, rasterOf } from "../sheets/raster";
+import { cappedSize, PIXELS_PER_INCH, rasterOf } from "../sheets/raster";
 import { writeSheet } from "../sheets/writeSheet";
 import { offerSubstituteFont } from "./substituteFont";
 
 const MAX_PAGES = 200;
-const PIXELS_PER_POINT = 200 / 72;
+const PIXELS_PER_POINT = PIXELS_PER_INCH / 72;
 /** Large sheets are often plotted onto A3 or A4, where 200 dpi would blur their small print. */
 const MIN_LONG_EDGE = 4096;
 

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
-import { fontPath } from "../sheets/font";
+import { FONT_STYLES, fontPath } from "../sheets/font";
 
 const SYMBOL_CHARSET = 2;
 const BOLD_WEIGHT = 600;
@@ -13,12 +13,7 @@ const BUILT_IN_FACES = /^(Courier|Times-|Symbol|ZapfDingbats)/;
 export function offerSubstituteFont(engine: WrappedPdfiumModule): void {
   const { pdfium } = engine;
   // A font's handle is its place in this list, from 1. Handle 0 leaves the choice to PDFium.
-  const fonts = [
-    { bold: false, italic: false },
-    { bold: false, italic: true },
-    { bold: true, italic: false },
-    { bold: true, italic: true },
-  ].map((style) => ({ ...style, bytes: readFileSync(fontPath(style)) }));
+  const fonts = FONT_STYLES.map((style) => ({ ...style, bytes: readFileSync(fontPath(style)) }));
 
   function mapFont(
     _self: number,

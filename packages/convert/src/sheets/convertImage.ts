@@ -1,4 +1,4 @@
-import { t } from "@plumbmark/shared";
+import { t } from "@plumbmark/shared/texts";
 import sharp from "sharp";
 import { type ConversionJob, type Sheet, UnusableFile } from "../conversion";
 import { cappedSize, rasterOf } from "./raster";

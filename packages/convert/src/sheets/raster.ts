@@ -1,10 +1,11 @@
-import type { Rectangle, Size } from "@plumbmark/shared";
+import type { Rectangle, Size } from "@plumbmark/shared/tiles";
 
 /** Row after row. A pixel's four bytes are red, green, blue and one that is ignored. */
 export interface Raster extends Size {
   pixels: Int32Array;
 }
 
+export const PIXELS_PER_INCH = 200;
 const MAX_SHEET_EDGE = 32_768;
 const MAX_SHEET_PIXELS = 100_000_000;
 

@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { deepestLevel, type Rectangle, tilesCovering } from "@plumbmark/shared";
+import { deepestLevel, type Rectangle, tilesCovering } from "@plumbmark/shared/tiles";
 import { zipSync } from "fflate";
 import sharp, { type WebpOptions } from "sharp";
 import type { Sheet } from "../conversion";
