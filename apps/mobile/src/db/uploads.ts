@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, sql } from "drizzle-orm";
+import { and, desc, eq, lte, ne, sql } from "drizzle-orm";
 import { isIn, type Db } from "./database";
 import { outbox, uploads, type Upload } from "./schema";
 
@@ -46,6 +46,14 @@ export async function updateUpload(
 
 export async function forgetUpload(tx: Db, { position }: Upload): Promise<void> {
   await tx.delete(uploads).where(eq(uploads.position, position));
+}
+
+/** An earlier version that failed goes too: retried later, it would replace the newer one. */
+export function forgetVersionsUpTo(tx: Db, { entityId, position }: Upload): Promise<Upload[]> {
+  return tx
+    .delete(uploads)
+    .where(and(eq(uploads.entityId, entityId), lte(uploads.position, position)))
+    .returning();
 }
 
 export async function retryUploads(tx: Db, failed: Upload[]): Promise<void> {

@@ -1,16 +1,21 @@
 import { t } from "@plumbmark/shared";
 import type { Upload } from "../db/schema";
-import { forgetUpload, listSendable, updateUpload } from "../db/uploads";
+import { forgetVersionsUpTo, listSendable, updateUpload } from "../db/uploads";
 import { ApiError } from "../services/http";
 import { createSignal, type Signal } from "../services/signal";
 import type { SyncContext, TransferProgress } from "./context";
 
 export const MAX_UPLOAD_ATTEMPTS = 5;
 
+interface UploadPass {
+  sent: Upload[];
+  wasCutOff: boolean;
+}
+
 export interface Uploader {
   progress: Signal<TransferProgress | null>;
-  /** Tries each waiting file once, until the connection breaks. Gives those that arrived. */
-  sendWaiting(): Promise<Upload[]>;
+  /** Tries each waiting file once, until the connection breaks. */
+  sendWaiting(): Promise<UploadPass>;
 }
 
 export function createUploader({ api, database, device }: SyncContext): Uploader {
@@ -30,8 +35,8 @@ export function createUploader({ api, database, device }: SyncContext): Uploader
       await database.write("files", (tx) => updateUpload(tx, upload, { state: "uploaded" }));
       return;
     }
-    await database.write("files", (tx) => forgetUpload(tx, upload));
-    await files.remove(files.uriOf(path));
+    const versions = await database.write("files", (tx) => forgetVersionsUpTo(tx, upload));
+    for (const version of versions) await files.remove(files.uriOf(version.path));
   }
 
   async function countFailure(upload: Upload, error: ApiError): Promise<void> {
@@ -42,7 +47,7 @@ export function createUploader({ api, database, device }: SyncContext): Uploader
     await database.write("files", (tx) => updateUpload(tx, upload, { attempts, state, message }));
   }
 
-  async function sendWaiting(): Promise<Upload[]> {
+  async function sendWaiting(): Promise<UploadPass> {
     const sent: Upload[] = [];
     for (const upload of await listSendable(database.db)) {
       try {
@@ -51,10 +56,10 @@ export function createUploader({ api, database, device }: SyncContext): Uploader
       } catch (error) {
         if (!(error instanceof ApiError) || error.kind === "signedOut") throw error;
         await countFailure(upload, error);
-        if (!error.isAnswer) break;
+        if (!error.isAnswer) return { sent, wasCutOff: true };
       }
     }
-    return sent;
+    return { sent, wasCutOff: false };
   }
 
   return { progress, sendWaiting: () => sendWaiting().finally(() => progress.set(null)) };

@@ -6,10 +6,12 @@ import { notFound, type Ledger } from "./ledger";
 import { entityRules } from "./rules";
 import { invalid, type Reference } from "./rules/entityRule";
 
+type Change = Pick<PushItem, "entity" | "op" | "payload">;
+
 /** The grant under which the sender may do this. */
 export function checkRights(
   access: Access,
-  item: PushItem,
+  item: Change,
   subject: EntityRow,
   root: RootRow | null,
 ): Grant {
@@ -26,7 +28,7 @@ export function checkRights(
 
 export async function checkWritable(
   ledger: Ledger,
-  item: PushItem,
+  item: Change,
   root: RootRow | null,
 ): Promise<void> {
   const project = await ledger.need("project", ledger.projectId);

@@ -1,3 +1,4 @@
+export * from "./fileOwner";
 export { judgeItem, type Verdict } from "./judgeItem";
 export * from "./judgePush";
 export * from "./ledger";
