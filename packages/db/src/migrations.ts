@@ -1,0 +1,18 @@
+import { fileURLToPath } from "node:url";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import type { Database } from "./connection";
+
+const migrationsFolder = fileURLToPath(new URL("../migrations", import.meta.url));
+
+/** Brings the schema up to date. Processes that start together take turns. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const client = await db.$client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('plumbmark migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    // Closing the connection is what frees the lock.
+    client.release(true);
+  }
+}
