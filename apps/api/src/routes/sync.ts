@@ -1,0 +1,35 @@
+import {
+  LIMITS,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from "@plumbmark/shared";
+import type { Dependencies } from "../dependencies";
+import type { Api } from "../http/api";
+import { pull } from "../services/sync/pull";
+import { push } from "../services/sync/push";
+
+// These answers hold thousands of rows, each validated when it was stored and not again here.
+const largeAnswer = { compress: {}, serializerCompiler: () => JSON.stringify };
+
+export function syncRoutes(app: Api, dependencies: Dependencies): void {
+  app.post(
+    "/sync/push",
+    {
+      ...largeAnswer,
+      bodyLimit: LIMITS.pushBytes,
+      schema: { body: pushRequestSchema, response: { 200: pushResponseSchema } },
+    },
+    ({ userId, body }) => push(dependencies, userId, body),
+  );
+
+  app.get(
+    "/sync/pull",
+    {
+      ...largeAnswer,
+      schema: { querystring: pullQuerySchema, response: { 200: pullResponseSchema } },
+    },
+    ({ userId, query }) => pull(dependencies, userId, query),
+  );
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto";
+import { tables, type Upload } from "@plumbmark/db";
+import { entityRow, type EntityRow } from "@plumbmark/shared";
+import { and, desc, eq } from "drizzle-orm";
+import type { Dependencies } from "../../dependencies";
+import type { LockedProject, ProjectView } from "../projects/transactions";
+
+const { upload } = tables;
+
+type UploadOwner = Pick<Upload, "entity" | "entityId">;
+
+/** Every file that was sent for a drawing or a layer, the latest first. */
+export function findUploads(
+  { tx }: ProjectView,
+  { entity, entityId }: UploadOwner,
+): Promise<Upload[]> {
+  return tx
+    .select()
+    .from(upload)
+    .where(and(eq(upload.entity, entity), eq(upload.entityId, entityId)))
+    .orderBy(desc(upload.sequence));
+}
+
+export async function findLatestUpload(
+  project: ProjectView,
+  owner: UploadOwner,
+): Promise<Upload | undefined> {
+  return (await findUploads(project, owner))[0];
+}
+
+/** The same bytes again change nothing, unless they failed: the server may have learnt to read them. */
+export async function queueConversion(
+  { jobs }: Dependencies,
+  project: LockedProject,
+  { entity, row }: EntityRow<Upload["entity"]>,
+  fileUrl: string,
+): Promise<void> {
+  const owner = { entity, entityId: row.id };
+  const latest = await findLatestUpload(project, owner);
+  if (latest?.fileUrl === fileUrl && latest.state !== "failed") return;
+
+  const id = randomUUID();
+  await project.tx.insert(upload).values({ ...owner, id, projectId: project.projectId, fileUrl });
+  await jobs.add(project.tx, "conversion", [id]);
+  await project.save([entityRow(entity, { ...row, state: "processing", error: null })]);
+}

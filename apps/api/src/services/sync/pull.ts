@@ -1,0 +1,36 @@
+import { tables } from "@plumbmark/db";
+import { notFound, readPage, type PullQuery, type PullResponse } from "@plumbmark/shared";
+import { and, eq, sql } from "drizzle-orm";
+import type { Dependencies } from "../../dependencies";
+import { readProject } from "../projects/transactions";
+
+const { installation, member, projectCounter } = tables;
+
+// A table that is restored from a dump gets a new oid, which covers an operator who forgets to
+// give the installation a new id.
+const databaseId = sql<string>`(select left(md5(id::text || tableoid), 16) from ${installation})`;
+
+export function pull(
+  dependencies: Dependencies,
+  userId: string,
+  query: PullQuery,
+): Promise<PullResponse> {
+  return readProject(dependencies, query.projectId, async ({ tx, source, now }) => {
+    const [reader] = await tx
+      .select({
+        memberId: member.id,
+        lastChangeNumber: projectCounter.lastChangeNumber,
+        databaseId,
+      })
+      .from(member)
+      .innerJoin(projectCounter, eq(projectCounter.projectId, member.projectId))
+      .where(and(eq(member.userId, userId), eq(member.projectId, query.projectId)));
+    if (!reader) throw notFound("project");
+
+    return readPage(source, query, {
+      ...reader,
+      now,
+      pageSize: dependencies.settings.PULL_PAGE_SIZE,
+    });
+  });
+}
