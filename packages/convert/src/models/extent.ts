@@ -1,8 +1,8 @@
 import { Box3, Matrix4, Vector3 } from "three";
 import type { Part } from "./model";
 
-/** A part is a stray when it is this many times further out than nine parts in ten. */
-const STRAY_FACTOR = 5;
+/** An element is a stray when it is this many times further out than nine in ten. */
+const STRAY_FACTOR = 4;
 
 /** Moves the parts to around zero, and gives what was subtracted. A GPU can't hold map metres. */
 export function moveToOrigin(parts: Part[]): Vector3 {
@@ -21,14 +21,21 @@ export function moveToOrigin(parts: Part[]): Vector3 {
 
 /** The box around parts that were moved to the origin, without strays such as survey markers. */
 export function mainExtent(parts: Part[]): Box3 {
-  const boxes = parts.map(({ shape, placement }) =>
-    new Box3().setFromArray(shape.positions).applyMatrix4(placement),
-  );
+  const boxes = elementBoxes(parts);
   const reaches = boxes.map((box) => Math.max(box.min.length(), box.max.length()));
   const maxDistance = quantile(reaches, 0.9) * STRAY_FACTOR;
   return boxes
     .filter((box) => box.distanceToPoint(new Vector3()) <= maxDistance)
     .reduce((extent, box) => extent.union(box), new Box3());
+}
+
+function elementBoxes(parts: Part[]): Box3[] {
+  const boxes = new Map<number, Box3>();
+  for (const { elementIndex, shape, placement } of parts) {
+    const box = new Box3().setFromArray(shape.positions).applyMatrix4(placement);
+    boxes.set(elementIndex, boxes.get(elementIndex)?.union(box) ?? box);
+  }
+  return [...boxes.values()];
 }
 
 function centreOf(part: Part): Vector3 {

@@ -1,7 +1,7 @@
 import { closeSync, fstatSync, openSync, readSync } from "node:fs";
 import { LIMITS } from "@plumbmark/shared/limits";
 import { t } from "@plumbmark/shared/texts";
-import { IfcAPI, LogLevel } from "web-ifc";
+import { IfcAPI, IFCPROJECT, LogLevel } from "web-ifc";
 import { UnusableFile } from "../conversion";
 
 const END_MARK = "END-ISO-10303-21";
@@ -26,6 +26,7 @@ export async function withIfcFile<Result>(
     refuseOversizedOrCutOff(file);
     const modelId = api.OpenModelFromCallback((offset, size) => readPiece(file, offset, size));
     if (modelId < 0) throw new UnusableFile(t("models.unreadable"));
+    refuseUnlessOneProject({ api, modelId });
     return await read({ api, modelId });
   } catch (error) {
     if (error instanceof UnusableFile) throw error;
@@ -48,6 +49,12 @@ function refuseOversizedOrCutOff(file: number): void {
   }
   const tail = readPiece(file, Math.max(0, size - TAIL_BYTES), TAIL_BYTES);
   if (!tail.includes(END_MARK)) throw new UnusableFile(t("models.cutOff"));
+}
+
+/** The project states the units. Without exactly one, web-ifc takes millimetres for metres. */
+function refuseUnlessOneProject(ifc: IfcFile): void {
+  const projects = linesOfClass(ifc, IFCPROJECT).length;
+  if (projects !== 1) throw new UnusableFile(t("models.notOneProject", { projects }));
 }
 
 function readPiece(file: number, offset: number, size: number): Buffer {

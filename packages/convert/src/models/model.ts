@@ -27,6 +27,6 @@ export interface Part {
 export interface Model {
   elements: Element[];
   parts: Part[];
-  /** Elements that have a shape in the file, of which no triangle could be made. */
+  /** Elements that have a body in the file, of which no triangle could be made. */
   notDrawn: number;
 }

@@ -25,10 +25,11 @@ export async function readModel(ifc: IfcFile): Promise<Model> {
   const readShape = await shapeReader(ifc);
   const toMap = readMapConversion(ifc);
   const elementsByLine = readElements(ifc);
+  const lines = [...elementsByLine.keys()];
   const parts: Part[] = [];
   let triangles = 0;
 
-  ifc.api.StreamMeshes(ifc.modelId, [...elementsByLine.keys()], (mesh, elementIndex) => {
+  ifc.api.StreamMeshes(ifc.modelId, lines, (mesh, elementIndex) => {
     for (const geometry of geometriesOf(mesh)) {
       const shape = readShape(geometry.geometryExpressID);
       if (!shape || !geometry.flatTransformation.every(Number.isFinite)) continue;
@@ -41,9 +42,21 @@ export async function readModel(ifc: IfcFile): Promise<Model> {
     }
   });
 
-  const elements = [...elementsByLine.values()];
   const drawn = new Set(parts.map((part) => part.elementIndex));
-  return { elements, parts, notDrawn: elements.length - drawn.size };
+  const notDrawn = lines.filter((line, index) => !drawn.has(index) && hasBody(ifc, line)).length;
+  return { elements: [...elementsByLine.values()], parts, notDrawn };
+}
+
+/** A wall that is split into layers keeps only its axis, and its layers are drawn instead. */
+function hasBody({ api, modelId }: IfcFile, line: number): boolean {
+  const { Representation } = api.GetLine(modelId, line);
+  const { Representations } = api.GetLine(modelId, Representation.value) ?? {};
+  // A shape that the file has lost counts as missing.
+  if (!Representations) return true;
+  return Representations.some(
+    ({ value }: { value: number }) =>
+      api.GetLine(modelId, value)?.RepresentationIdentifier?.value === "Body",
+  );
 }
 
 /** What is built, and the terrain. Rooms, zones and openings would hide it. */

@@ -7,11 +7,17 @@ import { projectionToWgs84 } from "./coordinateSystems";
 import { shapesIn, type Position, type Shape } from "./geoJsonShapes";
 import { readMapFile } from "./readMapFile";
 
+/** The phone's map makes a native object of each. */
+const MAX_SHAPES = 20_000;
+
 export async function convertShapes(job: ConversionJob): Promise<Conversion> {
   const geoJson = await readMapFile(job.inputPath);
   const toWgs84 = projectionToWgs84(geoJson);
   const shapes = shapesIn(geoJson).map((shape) => project(shape, toWgs84));
   if (shapes.length === 0) throw new UnusableFile(t("maps.file.noShapes"));
+  if (shapes.length > MAX_SHAPES) {
+    throw new UnusableFile(t("maps.file.tooManyShapes", { max: MAX_SHAPES }));
+  }
 
   const collection: FeatureCollection = {
     type: "FeatureCollection",

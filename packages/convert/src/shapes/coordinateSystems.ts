@@ -39,7 +39,7 @@ function rounded(degrees: number): number {
 
 function definitionOf(system: string): string {
   if (/(CRS|WGS)\W?84h?$/i.test(system.trim())) return "WGS84";
-  const code = Number(/EPSG\b.*\b(\d{4,6})\b/i.exec(system)?.[1]);
+  const code = Number(/EPSG\b.*?\b(\d{4,6})\b/i.exec(system)?.[1]);
   const definition = proj4.defs(`EPSG:${code}`) ? `EPSG:${code}` : furtherDefinition(code);
   if (!definition) throw new UnusableFile(t("maps.file.unknownSystem", { system }));
   return definition;

@@ -13,6 +13,7 @@ const OFTEN_UNDECLARED = {
 /** A GeoJSON or KML file as GeoJSON, not yet checked. */
 export async function readMapFile(path: string): Promise<unknown> {
   const text = new TextDecoder().decode(await readFile(path)).trim();
+  if (text === "") throw new UnusableFile(t("maps.file.noShapes"));
   if (text.startsWith("{")) return parseJson(text);
   if (text.startsWith("<")) return parseKml(text);
   if (text.startsWith("PK")) throw new UnusableFile(t("maps.file.zipped"));
@@ -23,7 +24,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    throw new UnusableFile(t("maps.file.brokenJson"), { cause });
+    if (!(cause instanceof SyntaxError)) throw cause;
+    throw new UnusableFile(t("maps.file.brokenJson", { fault: quotable(cause.message) }));
   }
 }
 
@@ -33,12 +35,8 @@ function parseKml(text: string): unknown {
   if (!["kml", "Document", "Folder", "Placemark"].includes(root?.localName ?? "")) {
     throw new UnusableFile(t("maps.file.unknownFormat"));
   }
-  // togeojson splits positions at spaces, and would drop "10.7, 59.9", which Google Earth accepts.
-  for (const element of document.getElementsByTagName("coordinates")) {
-    element.textContent = (element.textContent ?? "")
-      .split(",")
-      .map((part) => part.trim())
-      .join(",");
+  for (const element of [...document.getElementsByTagName("coordinates")]) {
+    element.textContent = checkedPositions(element.textContent ?? "");
   }
   // Only placemarks are shapes. togeojson would draw the frame of a picture or a link as an area.
   for (const tag of ["GroundOverlay", "NetworkLink"]) {
@@ -49,10 +47,30 @@ function parseKml(text: string): unknown {
   return kml(document);
 }
 
+/** togeojson skips or misreads a position that it doesn't understand, without a word. */
+function checkedPositions(text: string): string {
+  const positions = text.trim().replace(/\s+/g, " ").replace(/ ?, ?/g, ",");
+  const unreadable = positions.split(" ").find((position) => !isPosition(position));
+  if (unreadable) {
+    throw new UnusableFile(t("maps.file.badKmlPosition", { position: quotable(unreadable) }));
+  }
+  return positions;
+}
+
+function isPosition(text: string): boolean {
+  const numbers = text.split(",").map(parseFloat);
+  return (numbers.length === 2 || numbers.length === 3) && numbers.every(Number.isFinite);
+}
+
 function parseXml(text: string): Document {
   try {
     return new DOMParser({ xmlns: OFTEN_UNDECLARED }).parseFromString(text, "text/xml");
   } catch (cause) {
     throw new UnusableFile(t("maps.file.brokenKml"), { cause });
   }
+}
+
+/** Short, and without control characters, which the database can't store in a message. */
+function quotable(text: string): string {
+  return text.slice(0, 100).replace(/[\s\p{C}]+/gu, " ");
 }

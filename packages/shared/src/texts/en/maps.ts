@@ -20,10 +20,17 @@ export const maps = {
   file: {
     unknownFormat: "This isn't a GeoJSON or KML file in UTF-8. Export the layer as one of those.",
     zipped: "This is a KMZ or other zip file. Save the layer as KML or GeoJSON, and upload that.",
-    brokenJson: "This GeoJSON file is damaged or ends too early. Export it again.",
-    notGeoJson: "This file is JSON, but not valid GeoJSON. Export the layer as GeoJSON.",
+    brokenJson: "This GeoJSON file is damaged ({{fault}}). Export it again.",
+    unknownType:
+      "A part of this file has no GeoJSON type, such as “Feature” or “Point”. It starts with {{found}}",
+    badMember:
+      "This GeoJSON file holds {{found}} in “{{member}}”, which isn't allowed there. Correct it, or export the layer again.",
     brokenKml: "This KML file is damaged or ends too early. Export it again.",
+    badKmlPosition:
+      "The position {{position}} can't be read. KML writes a longitude, a comma and a latitude, such as 10.75,59.91.",
     noShapes: "This file holds no points, lines or areas to draw.",
+    tooManyShapes:
+      "This file holds over {{max}} shapes, more than a phone can draw. Export only the area around the site.",
     unknownSystem:
       "This file uses the coordinate system {{system}}, which isn't known here. Export it in WGS 84 (EPSG:4326).",
     outsideTheWorld:
