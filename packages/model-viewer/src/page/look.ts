@@ -11,13 +11,16 @@ import {
 
 const GROUND = "#f3f4f6";
 const INK = "#111827";
+/** Even black keeps its outlines visible. */
+const DARKEST_SURFACE = "#383838";
 const HIGHLIGHT = "#2563eb";
 
-/** Surfaces are pushed slightly back, so that outlines and the highlight win over them. */
 const SURFACE = {
   vertexColors: true,
   flatShading: true,
   side: DoubleSide,
+  emissive: DARKEST_SURFACE,
+  // Pushed slightly back, so that outlines and the highlight win over the surface.
   polygonOffset: true,
   polygonOffsetFactor: 1,
   polygonOffsetUnits: 1,
