@@ -178,11 +178,3 @@ body {
 .map.leaflet-container {
   background: #eef0f3;
 }
-.map-pin div {
-  box-sizing: border-box;
-  height: 100%;
-  border: 2px solid white;
-  border-radius: 50% 50% 0;
-  box-shadow: 0 0 2px rgb(0 0 0 / 50%);
-  rotate: 45deg;
-}

@@ -20,8 +20,11 @@ export function browserDocuments(disk: Disk): Documents {
       );
     },
     printPdf(html, margin) {
-      const screenMargin = `<style>@media screen { html { padding: ${margin}pt } }</style>`;
-      return disk.cache(new Blob([html, screenMargin], { type: "text/html;charset=utf-8" }));
+      const pageStyle = `<style>
+        @page { size: A4; margin: ${margin}pt }
+        @media screen { html { padding: ${margin}pt } }
+      </style>`;
+      return disk.cache(new Blob([html, pageStyle], { type: "text/html;charset=utf-8" }));
     },
     async sharePdf(path) {
       const holder = document.body.appendChild(document.createElement("div"));

@@ -1,16 +1,9 @@
 import type { Fix, MapPin, MapProps, Position, TileLayer } from "@plumbmark/mobile/src/device";
-import { PALETTE, STATUS_COLOURS } from "@plumbmark/shared";
+import { PALETTE, PIN, pinSvg, STATUS_COLOURS } from "@plumbmark/shared";
 import * as leaflet from "leaflet";
 
 export const CLOSEST_ZOOM = 22;
 const LONG_PRESS_MS = 500;
-
-const dot = (fillColor: string, radius: number): leaflet.CircleMarkerOptions => ({
-  radius,
-  fillColor,
-  fillOpacity: 1,
-  color: PALETTE.surface,
-});
 
 export function tilesOf({ template, minZoom, maxZoom }: TileLayer): leaflet.Layer {
   return leaflet.tileLayer(template, { minZoom, maxNativeZoom: maxZoom, maxZoom: CLOSEST_ZOOM });
@@ -25,13 +18,11 @@ export function shapesOf({ geoJson }: MapProps["shapeLayers"][number]): leaflet.
 }
 
 export function markerOf(pin: MapPin): leaflet.Layer {
-  const teardrop = document.createElement("div");
-  teardrop.style.background = STATUS_COLOURS[pin.status].pin;
   const icon = leaflet.divIcon({
-    html: teardrop,
-    className: "map-pin",
-    iconSize: [28, 28],
-    iconAnchor: [14, 34],
+    html: pinSvg(pin.status, 1).markup,
+    className: "",
+    iconSize: [PIN.width, PIN.height],
+    iconAnchor: [PIN.width / 2, PIN.height],
   });
   return leaflet.marker(pin, { icon, title: pin.label });
 }
@@ -40,7 +31,12 @@ export function positionDotOf(fix: Fix): leaflet.Layer {
   const colour = STATUS_COLOURS.open.pin;
   return leaflet.layerGroup([
     leaflet.circle(fix, { radius: fix.accuracy ?? 0, color: colour, weight: 1 }),
-    leaflet.circleMarker(fix, dot(colour, 8)),
+    leaflet.circleMarker(fix, {
+      radius: 8,
+      fillColor: colour,
+      fillOpacity: 1,
+      color: PALETTE.surface,
+    }),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
+import { statSync } from "node:fs";
 import { copyFile, mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
@@ -24,7 +24,7 @@ export function nodeDisk(folder: string) {
 
   const files: Files = {
     uriOf: (path) => pathToFileURL(fileOf(path)).href,
-    exists: async (path) => existsSync(fileOf(path)),
+    exists: async (path) => statSync(fileOf(path), { throwIfNoEntry: false })?.isFile() ?? false,
     readBytes: async (uri) => new Uint8Array(await readFile(fileURLToPath(uri))),
     readText: async (uri) => readFile(fileURLToPath(uri), "utf8"),
     readBase64: async (uri) => readFile(fileURLToPath(uri), "base64"),
