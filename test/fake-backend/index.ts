@@ -43,6 +43,9 @@ export function createFakeBackend({ now = () => new Date(), pageSize = 1_000 } =
     /** The same phone, with this backend as its fetch and its transfers. */
     connect: <Phone extends NodeCoreDevice>(device: Phone): Phone =>
       line.connect({ ...device, ...radioFor(device.files) }),
+    now,
+    accessTokenOf: ({ email }: Pick<User, "email">) =>
+      accounts.startSession(accounts.checkPassword(email, PASSWORD)).accessToken,
     addUser,
     addSite(site = aSite()) {
       for (const { userId, name, email, role } of site.members) {

@@ -2,7 +2,10 @@ import { entityRow, type Company, type EntityRow, type Role, type Task } from "@
 import { aCompany, aMember, anArea, aProject, aTask, PROJECT_ID } from "./builders";
 
 export const PASSWORD = "correct horse battery";
+/** Where a test's clock starts: a Monday morning. */
+export const NOW = "2027-03-01T09:00:00.000Z";
 
+export type Person = "admin" | "supervisor" | "inspector" | "tiler" | "painter" | "viewer";
 export type Site = ReturnType<typeof aSite>;
 
 /** A project with one floor, three companies and a person in every role. */

@@ -31,8 +31,10 @@ export function buildAreaTree(areas: Area[]): AreaTree {
   return tree;
 }
 
+const byName = new Intl.Collator("en", { numeric: true });
+
 function bySortThenName(a: Area, b: Area): number {
-  return a.sort - b.sort || a.name.localeCompare(b.name);
+  return a.sort - b.sort || byName.compare(a.name, b.name);
 }
 
 /** An area's own id, and that of every area under it. */

@@ -1,10 +1,11 @@
 import { canSee, grantFor, type Access, type Grant, type RootRow } from "../access";
 import { Refusal, type PushItem } from "../api";
-import { entityRow, type EntityName, type EntityRow, type Rows } from "../entities";
+import type { EntityName, EntityRow, Rows } from "../entities";
 import { t } from "../texts";
 import { notFound, type Ledger } from "./ledger";
+import { findVisible } from "./lookups";
 import { entityRules } from "./rules";
-import { invalid, type Reference } from "./rules/entityRule";
+import { invalid } from "./rules/entityRule";
 
 type Change = Pick<PushItem, "entity" | "op" | "payload">;
 
@@ -35,34 +36,39 @@ export async function checkWritable(
   const isAboutArchiving =
     item.entity === "project" && Object.keys(item.payload).join() === "archived";
   if (project.archived && !isAboutArchiving) throw new Refusal("readOnly", t("rules.archived"));
-  if (root?.entity === "dailyLog" && root.row.status === "submitted") {
-    throw new Refusal("readOnly", t("rules.dailyLog.submitted"));
-  }
+
+  const isSubmitted = root?.entity === "dailyLog" && root.row.status === "submitted";
+  // A draft that was deleted on one device and submitted on another must not be gone for good.
+  const isRestoringLog = item.entity === "dailyLog" && item.op === "restore";
+  if (isSubmitted && !isRestoringLog) throw new Refusal("readOnly", t("rules.dailyLog.submitted"));
 }
 
 /** Whether the row may be stored as it now is. A new row has no `before`. */
 export async function checkRow<E extends EntityName>(
   ledger: Ledger,
+  access: Access,
   entity: E,
   row: Rows[E],
   before: Rows[E] | undefined,
 ): Promise<void> {
   const rule = entityRules[entity];
   // What a row named before stays valid, unless that was deleted while the row itself was.
+  const namedBefore = new Set(before && rule.references?.(before).map(String));
   const isRestored = before?.deleted === true && !row.deleted;
-  const earlier = before && !isRestored ? rule.references?.(before) : undefined;
-  const alreadyNamed = new Set(earlier?.map(String));
   for (const reference of rule.references?.(row) ?? []) {
-    if (!alreadyNamed.has(String(reference))) await checkReference(ledger, reference);
+    const [named, id] = reference;
+    if (id === null) continue;
+    const isNew = !namedBefore.has(String(reference));
+    if (isNew && !(await findVisible(ledger, access, named, id))) throw notFound(named);
+    if ((isNew || isRestored) && !rule.mayNameDeleted) await checkNotDeleted(ledger, named, id);
   }
   await rule.check?.(row, before, ledger);
 }
 
-async function checkReference(ledger: Ledger, [entity, id]: Reference): Promise<void> {
-  if (id === null) return;
-  const named = entityRow(entity, await ledger.need(entity, id));
-  if (!named.row.deleted) return;
-  if (named.entity === "area") throw invalid(t("rules.deletedArea", { name: named.row.name }));
-  if (named.entity === "company")
-    throw invalid(t("rules.deletedCompany", { name: named.row.name }));
+/** Rows are filed under areas and companies, so nothing may be put in a deleted one. */
+async function checkNotDeleted(ledger: Ledger, entity: EntityName, id: string): Promise<void> {
+  if (entity !== "area" && entity !== "company") return;
+  const { deleted, name } = await ledger.need(entity, id);
+  if (!deleted) return;
+  throw invalid(t(entity === "area" ? "rules.deletedArea" : "rules.deletedCompany", { name }));
 }

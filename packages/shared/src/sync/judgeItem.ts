@@ -7,9 +7,12 @@ import { notFound, type Ledger } from "./ledger";
 import { findRoot } from "./lookups";
 import { laterOf, newRow, proposeChange, type Proposal } from "./proposal";
 import { entityRules } from "./rules";
+import { supersededMessage } from "./superseded";
 
 export interface Verdict {
   outcome: "accepted" | "superseded";
+  /** Why it was superseded. */
+  message?: string;
   /** The row to store. Null when the item leaves it as it is. */
   changed: EntityRow | null;
   /** What history says of the item, if it changed or lost anything. */
@@ -35,14 +38,15 @@ export async function judgeItem(ledger: Ledger, access: Access, sent: PushItem):
 
   const item = { ...sent, editedAt: laterOf(sent.editedAt, earliestTime(subject, sent)) };
   const proposal = before ? proposeChange(before, item) : { row: subject.row, diff: {} };
-  const changes = Object.values(proposal.diff);
   const isChanged = proposal.row !== before;
-  const isHistory = op === "create" || changes.length > 0;
+  const isHistory = op === "create" || Object.keys(proposal.diff).length > 0;
   if (isChanged || isHistory) await checkWritable(ledger, item, root);
-  if (isChanged) await checkRow(ledger, entity, proposal.row, before);
+  if (isChanged) await checkRow(ledger, access, entity, proposal.row, before);
 
+  const message = supersededMessage(proposal.diff);
   return {
-    outcome: changes.some(({ conflict }) => conflict === "lost") ? "superseded" : "accepted",
+    outcome: message ? "superseded" : "accepted",
+    message,
     changed: isChanged ? entityRow(entity, proposal.row) : null,
     entry: isHistory ? historyOf(item, proposal, root, access, grant) : null,
   };

@@ -140,7 +140,7 @@ async function apply(batch: Batch, item: PushItem): Promise<Receipt> {
   const stored = await ledger.get(item.entity, item.entityId);
   const before = stored && entityRow(item.entity, stored);
   const verdict = await judgeItem(ledger, batch.access, item);
-  const receipt: Receipt = { id: item.id, outcome: verdict.outcome };
+  const receipt: Receipt = { id: item.id, outcome: verdict.outcome, message: verdict.message };
   const after = verdict.changed;
   const entry = verdict.entry && { id: batch.newId(), ...verdict.entry };
 

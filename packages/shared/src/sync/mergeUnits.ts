@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { z } from "zod";
 
 export type Values = Record<string, unknown>;
@@ -44,6 +45,15 @@ export function splitIntoPaths(values: Values, fields: string[]): Map<string, un
     for (const [key, value] of splitKeys(field, values[field])) paths.set(`${field}.${key}`, value);
   }
   return paths;
+}
+
+/** A keyed field's value without the entries that the other value has too. */
+export function differingKeys(field: string, value: unknown, other: unknown): unknown {
+  const others = splitIntoPaths({ [field]: other }, [field]);
+  const differing = [...splitIntoPaths({ [field]: value }, [field])].filter(
+    ([path, entry]) => !dequal(entry, others.get(path)),
+  );
+  return joinKeys(field, new Map(differing));
 }
 
 /** Puts a keyed field together again from its paths. */

@@ -4,7 +4,7 @@ import { fieldRefusal, parseOrRefuse, updatePayloadSchema, type UpdatePayload } 
 import { entitySchemas, type EntityName } from "../entities";
 import { t } from "../texts";
 import type { Edit } from "./merge";
-import { groupOf, isKeyed, type Values } from "./mergeUnits";
+import { differingKeys, groupOf, isKeyed, type Values } from "./mergeUnits";
 import { entityRules } from "./rules";
 
 function settableField(entity: EntityName, field: string): z.ZodType {
@@ -35,6 +35,13 @@ export function readEdit(entity: EntityName, payload: Values): Edit {
   return edit;
 }
 
+/** Two lists that are each within a limit can pass it together. */
+export function checkMerged(entity: EntityName, values: Values): void {
+  for (const field of Object.keys(values).filter(isKeyed)) {
+    parseOrRefuse(settableField(entity, field), values[field], field);
+  }
+}
+
 /** An update's payload: what differs from the form as it was opened. Empty when nothing does. */
 export function updatePayload<Row extends Values>(
   opened: Row,
@@ -46,6 +53,12 @@ export function updatePayload<Row extends Values>(
   const saved: Values = { ...opened, ...Object.fromEntries(changed) };
   const fields = changed.flatMap(([field]) => groupOf(field));
   return Object.fromEntries(
-    fields.map((field) => [field, { from: opened[field], to: saved[field] }]),
+    fields.map((field) => [field, changeOf(field, opened[field], saved[field])]),
   );
+}
+
+// One tap on a checklist of 500 items sends one answer, not all of them twice.
+function changeOf(field: string, from: unknown, to: unknown): UpdatePayload[string] {
+  if (!isKeyed(field)) return { from, to };
+  return { from: differingKeys(field, from, to), to: differingKeys(field, to, from) };
 }

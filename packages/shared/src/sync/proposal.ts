@@ -4,7 +4,7 @@ import { t } from "../texts";
 import type { Ledger } from "./ledger";
 import { mergeEdit } from "./merge";
 import type { Values } from "./mergeUnits";
-import { checkSettable, readEdit } from "./payloads";
+import { checkMerged, checkSettable, readEdit } from "./payloads";
 import { entityRules } from "./rules";
 
 type AnyRow = Rows[EntityName];
@@ -60,6 +60,7 @@ export function laterOf(a: string, b: string): string {
 function proposeUpdate(row: AnyRow, item: PushItem): Proposal {
   const edit = readEdit(item.entity, item.payload);
   const { values, editTimes, diff } = mergeEdit(row, edit, item.editedAt);
+  checkMerged(item.entity, values);
   return { row: edited(row, item, { ...values, editTimes }), diff };
 }
 

@@ -15,8 +15,10 @@ export interface EntityRule<Row> {
   initial?: (payload: Values, authorId: string) => Values;
   /** What a new row hangs on. */
   root?: (row: Row, ledger: Ledger) => Promise<Pick<SyncedRow, "rootEntity" | "rootId">>;
-  /** The other rows that it names. Each must be in the project. */
+  /** The other rows that it names. The sender must be able to see each. */
   references?: (row: Row) => Reference[];
+  /** It records what was, so it may name an area or a company that has been deleted since. */
+  mayNameDeleted?: boolean;
   /** Throws a Refusal if the row must not be stored like this. A new row has no `before`. */
   check?: (row: Row, before: Row | undefined, ledger: Ledger) => Promise<void> | void;
 }

@@ -33,6 +33,7 @@ export const entityRules: { [E in EntityName]: EntityRule<Rows[E]> } = {
     ops: [...EDIT_OPS, "statusChange"],
     moves: { draft: ["submitted"] },
     references: (log) => log.workforce.map((crew): Reference => ["company", crew.companyId]),
+    mayNameDeleted: true,
   },
   siteWalk: { ops: EDIT_OPS },
   voiceNote: {

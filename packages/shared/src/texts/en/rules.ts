@@ -22,6 +22,11 @@ export const rules = {
   deletedArea: "The area {{name}} has been deleted.",
   deletedCompany: "The company {{name}} has been deleted.",
   noSuchMove: "That status change isn't possible.",
+  tooLarge: "This change is too large to send. Save it in smaller parts.",
+  superseded: {
+    move: "Someone else moved this task on before your change arrived, so it stayed {{status}}.",
+    edit: "Someone else's later change stands for: {{fields}}. Yours is kept in the history.",
+  },
   task: {
     needsCompanyAndArea: "A task needs a responsible company and an area to be open.",
     personOutsideCompany: "{{name}} doesn't work for the responsible company.",
