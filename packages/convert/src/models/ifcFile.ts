@@ -1,8 +1,9 @@
 import { closeSync, fstatSync, openSync, readSync } from "node:fs";
 import { LIMITS } from "@plumbmark/shared/limits";
 import { t } from "@plumbmark/shared/texts";
-import { IfcAPI, IFCPROJECT, LogLevel } from "web-ifc";
+import type { IfcAPI } from "web-ifc";
 import { UnusableFile } from "../conversion";
+import { webIfc } from "./webIfc";
 
 const END_MARK = "END-ISO-10303-21";
 /** A signature or padding may follow the end mark. */
@@ -18,9 +19,9 @@ export async function withIfcFile<Result>(
   path: string,
   read: (ifc: IfcFile) => Promise<Result>,
 ): Promise<Result> {
-  const api = new IfcAPI();
+  const api = new webIfc.IfcAPI();
   await api.Init();
-  api.SetLogLevel(LogLevel.LOG_LEVEL_OFF);
+  api.SetLogLevel(webIfc.LogLevel.LOG_LEVEL_OFF);
   const file = openSync(path, "r");
   try {
     refuseOversizedOrCutOff(file);
@@ -53,7 +54,7 @@ function refuseOversizedOrCutOff(file: number): void {
 
 /** The project states the units. Without exactly one, web-ifc takes millimetres for metres. */
 function refuseUnlessOneProject(ifc: IfcFile): void {
-  const projects = linesOfClass(ifc, IFCPROJECT).length;
+  const projects = linesOfClass(ifc, webIfc.IFCPROJECT).length;
   if (projects !== 1) throw new UnusableFile(t("models.notOneProject", { projects }));
 }
 

@@ -1,6 +1,6 @@
 import { Matrix4 } from "three";
-import { IFCMAPCONVERSION, IFCUNITASSIGNMENT } from "web-ifc";
 import { linesOfClass, type IfcFile } from "./ifcFile";
+import { webIfc } from "./webIfc";
 
 type Attribute<Value> = { value: Value } | null | undefined;
 
@@ -24,10 +24,10 @@ const PREFIX_FACTORS: Record<string, number> = { MILLI: 0.001, CENTI: 0.01, DECI
 
 /** From the model's own metres to the map's, both with y up. web-ifc doesn't apply this. */
 export function readMapConversion(ifc: IfcFile): Matrix4 {
-  const conversion = firstOfClass<MapConversion>(ifc, IFCMAPCONVERSION);
+  const conversion = firstOfClass<MapConversion>(ifc, webIfc.IFCMAPCONVERSION);
   if (!conversion) return new Matrix4();
 
-  const units = firstOfClass<{ Units: Unit[] }>(ifc, IFCUNITASSIGNMENT)?.Units;
+  const units = firstOfClass<{ Units: Unit[] }>(ifc, webIfc.IFCUNITASSIGNMENT)?.Units;
   const modelUnit = units?.find((unit) => unit.UnitType?.value === "LENGTHUNIT");
   const mapMetres = metresIn(conversion.TargetCRS?.MapUnit ?? modelUnit);
   const scale = gridScale(conversion.Scale?.value ?? 1, mapMetres / metresIn(modelUnit));

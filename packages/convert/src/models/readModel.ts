@@ -1,20 +1,13 @@
 import { LIMITS } from "@plumbmark/shared/limits";
 import { t } from "@plumbmark/shared/texts";
 import { Color, Matrix4, SRGBColorSpace } from "three";
-import {
-  IFCELEMENT,
-  IFCFEATUREELEMENTSUBTRACTION,
-  IFCPROXY,
-  IFCSITE,
-  IFCVIRTUALELEMENT,
-  type FlatMesh,
-  type PlacedGeometry,
-} from "web-ifc";
+import type { FlatMesh, PlacedGeometry } from "web-ifc";
 import { UnusableFile } from "../conversion";
 import { linesOfClass, type IfcFile } from "./ifcFile";
 import { readMapConversion } from "./mapConversion";
 import type { Colour, Element, Model, Part } from "./model";
 import { shapeReader } from "./shapeReader";
+import { webIfc } from "./webIfc";
 
 const MAX_TRIANGLES = 30_000_000;
 const UNSTYLED_COLOUR: Colour = [180, 180, 176, 255];
@@ -63,10 +56,10 @@ function hasBody({ api, modelId }: IfcFile, line: number): boolean {
 function readElements(ifc: IfcFile): Map<number, Element> {
   const linesOf = (classes: number[]): number[] =>
     classes.flatMap((ifcClass) => linesOfClass(ifc, ifcClass));
-  const unbuilt = new Set(linesOf([IFCFEATUREELEMENTSUBTRACTION, IFCVIRTUALELEMENT]));
+  const unbuilt = new Set(linesOf([webIfc.IFCFEATUREELEMENTSUBTRACTION, webIfc.IFCVIRTUALELEMENT]));
   const elements = new Map<number, Element>();
 
-  for (const line of linesOf([IFCELEMENT, IFCPROXY, IFCSITE])) {
+  for (const line of linesOf([webIfc.IFCELEMENT, webIfc.IFCPROXY, webIfc.IFCSITE])) {
     if (unbuilt.has(line)) continue;
     const { type, arguments: attributes } = ifc.api.GetRawLineData(ifc.modelId, line);
     const [globalId, , name, , , , representation] = attributes;

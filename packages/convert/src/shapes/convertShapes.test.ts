@@ -135,7 +135,7 @@ test.each([
   ["a word for a number", '{"type":"Point","coordinates":["N/A",1]}', '"N/A" in “coordinates”'],
   ["a blank for a number", '{"type":"Point","coordinates":["",1]}', '"" in “coordinates”'],
   ["other XML", "<gpx></gpx>", "isn't a GeoJSON or KML file"],
-  ["an empty file", "", "isn't a GeoJSON or KML file"],
+  ["an empty file", "", "no points, lines or areas"],
   ["a KMZ", zipSync({ "doc.kml": new Uint8Array() }), "This is a KMZ"],
 ])("%s is refused with the cause", async (_, file, message) => {
   await expect(convert(file)).rejects.toThrow(message);
