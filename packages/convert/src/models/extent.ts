@@ -2,7 +2,7 @@ import { Box3, Matrix4, Vector3 } from "three";
 import type { Part } from "./model";
 
 /** An element is a stray when it is this many times further out than nine in ten. */
-const STRAY_FACTOR = 4;
+const STRAY_FACTOR = 3;
 
 /** Moves the parts to around zero, and gives what was subtracted. A GPU can't hold map metres. */
 export function moveToOrigin(parts: Part[]): Vector3 {
