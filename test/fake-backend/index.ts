@@ -44,8 +44,8 @@ export function createFakeBackend({ now = () => new Date(), pageSize = 1_000 } =
     connect: <Phone extends NodeCoreDevice>(device: Phone): Phone =>
       line.connect({ ...device, ...radioFor(device.files) }),
     now,
-    accessTokenOf: ({ email }: Pick<User, "email">) =>
-      accounts.startSession(accounts.checkPassword(email, PASSWORD)).accessToken,
+    sessionOf: ({ email }: Pick<User, "email">) =>
+      accounts.startSession(accounts.checkPassword(email, PASSWORD)),
     addUser,
     addSite(site = aSite()) {
       for (const { userId, name, email, role } of site.members) {

@@ -53,6 +53,15 @@ export function createLine() {
     };
   }
 
+  /** Holds the next request to a route while something else happens, then treats it by `mode`. */
+  function beforeNext(route: string, happen: () => unknown, mode: Mode = "normal") {
+    setMode(async () => {
+      setMode("normal");
+      await happen();
+      return mode;
+    }, route);
+  }
+
   async function carry(
     { clock }: CoreDevice,
     request: SentRequest,
@@ -121,6 +130,7 @@ export function createLine() {
     connect,
     /** For all requests, or for those whose route starts like `route`: "POST /media". */
     setMode,
+    beforeNext,
     requestsTo: (route: string) => requests.filter((request) => request.route.startsWith(route)),
   };
 }

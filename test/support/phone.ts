@@ -103,6 +103,27 @@ export async function startApp(device: NodeCoreDevice, projectId: string) {
       await account().sync.syncNow();
       await settled();
     },
+    problem: () => account().sync.status.get().problem,
+    async reconnect() {
+      device.controls.setAirplaneMode(false);
+      await settled();
+    },
+    async signIn({ email }: Member) {
+      await auth.signIn({ email, password: PASSWORD });
+      await settled();
+    },
+    /** Kills the app and starts it again, which gives a new Phone. */
+    async restart(server: Reachable, options?: PhoneOptions) {
+      device.controls.close();
+      const { folder } = device.controls;
+      const phone = await startApp(aDevice(server, { folder, ...options }), projectId);
+      await phone.settled();
+      return phone;
+    },
+    updateTask: (opened: Task, changes: Partial<Task>) =>
+      edit((editor) => editor.update("task", opened, changes)),
+    moveTask: (seen: Task, to: Task["status"], note?: string) =>
+      edit((editor) => editor.move("task", seen, to, note)),
     /** Creates a task and opens it, as Save does. */
     recordTask: (fields: Fields["task"]) =>
       edit(async (editor) => editor.move("task", await editor.create("task", fields), "open")),

@@ -15,3 +15,11 @@ export async function phoneOnFake(person: Person = "supervisor", { pageSize = 1_
   backend.requests.length = 0;
   return { backend, site, task, phone, clock };
 }
+
+/** The same, in airplane mode with a retry waiting. `phone.reconnect()` ends it. */
+export async function offlinePhone(person?: Person) {
+  const scene = await phoneOnFake(person);
+  scene.phone.controls.setAirplaneMode(true);
+  await scene.phone.sync();
+  return scene;
+}

@@ -1,5 +1,12 @@
 import { pullResponseSchema, pushResponseSchema } from "@plumbmark/shared";
-import type { EntityName, Member, PullResponse, PushResult, Rows } from "@plumbmark/shared";
+import type {
+  EntityName,
+  Member,
+  PullResponse,
+  PushResult,
+  Rows,
+  SessionResponse,
+} from "@plumbmark/shared";
 import type { HttpAnswer } from "../../apps/mobile/src/device";
 import { sendJson } from "../../apps/mobile/src/services/http";
 import { creating, opening, type Item } from "./items";
@@ -7,8 +14,8 @@ import { aDevice, type Reachable } from "./phone";
 
 export interface Backend extends Reachable {
   now: () => Date;
-  /** One that is valid now. */
-  accessTokenOf(member: Member): string | Promise<string>;
+  /** A new session, without the cost of checking a password. */
+  sessionOf(member: Member): SessionResponse | Promise<SessionResponse>;
 }
 
 export type WireClient = ReturnType<typeof wireClient>;
@@ -19,7 +26,11 @@ const withJson = ({ status, body }: HttpAnswer) => ({ status, body: JSON.parse(b
 export function wireClient(backend: Backend, member: Member) {
   const { projectId } = member;
   const device = aDevice(backend);
-  const headers = async () => ({ authorization: `Bearer ${await backend.accessTokenOf(member)}` });
+
+  // A session for each call, so that a test can move the clock as far as it likes.
+  async function headers() {
+    return { authorization: `Bearer ${(await backend.sessionOf(member)).accessToken}` };
+  }
 
   /** A POST when there is a body, else a GET. */
   async function call(path: string, body?: object) {

@@ -1,7 +1,7 @@
 import type { Drawing, DrawingVersion, Photo, RowsByEntity } from "@plumbmark/shared";
 import { and, count, eq, sql } from "drizzle-orm";
 import { isIn, type Db } from "./database";
-import { isLive } from "./rows";
+import { isLive, shownField } from "./rows";
 import { downloads, rows, taskIndex, uploads, type Download } from "./schema";
 
 /** A model, a map layer's shapes, a logo or a voice note. Null while the server has none. */
@@ -37,10 +37,13 @@ export async function wantFilesOf(tx: Db, pulled: RowsByEntity): Promise<void> {
     FROM json_each(${JSON.stringify(wanted)})`);
 }
 
+const currentAddresses = ["tilesUrl", "modelUrl", "geoJsonUrl", "logoUrl", "smallUrl"].map(
+  shownField,
+);
 // The row still names the file: it isn't deleted, hidden or on to a newer version.
 const isCurrent = sql`EXISTS (
   SELECT 1 FROM ${rows}
-  WHERE ${rows.id} = ${downloads.entityId} AND ${isLive} AND instr(${rows.shown}, ${downloads.url}))`;
+  WHERE ${rows.id} = ${downloads.entityId} AND ${isLive} AND ${downloads.url} IN ${currentAddresses})`;
 const isOfUnclosedTask = sql`EXISTS (
   SELECT 1 FROM ${rows} JOIN ${taskIndex} ON ${taskIndex.key} = ${rows.key}
   WHERE ${rows.id} = ${downloads.taskId} AND ${taskIndex.status} <> 'closed')`;

@@ -8,7 +8,7 @@ import type {
 } from "@plumbmark/shared";
 import { z } from "zod";
 import type { CoreDevice, HttpAnswer, Transfer } from "../device";
-import { ApiError, readAnswer, sendJson, withDeadline } from "./http";
+import { ApiError, readAnswer, sendJson, unreachable, withDeadline } from "./http";
 import type { Session } from "./session";
 
 type OnProgress = Transfer["onProgress"];
@@ -25,6 +25,14 @@ export interface Api {
 
 // The server checked each row when it stored it. Checking them again would double a download's time.
 const pageSchema = pullResponseSchema.extend({ rows: z.custom<RowsByEntity>(Boolean) });
+
+// Put after the server's address, anything else could carry the token to another host or route.
+const MEDIA_PATH = /^\/media(\/\w[\w.-]*)+$/;
+
+/** A Wi-Fi login page answers 200 to anything. No file of ours is empty or starts with a tag. */
+function isWebPage(file: Uint8Array): boolean {
+  return /^(\xEF\xBB\xBF)?\s*(<|$)/.test(String.fromCharCode(...file.subarray(0, 1_000)));
+}
 
 export function createApi(device: CoreDevice, session: Session): Api {
   async function get<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {
@@ -82,11 +90,13 @@ export function createApi(device: CoreDevice, session: Session): Api {
       readAnswer(uploadResponseSchema, answer);
     },
     async download(url, path, onProgress) {
+      if (!MEDIA_PATH.test(url)) throw new ApiError("refused", t("sync.error.serverFault"));
       const { status } = await transfer(url, path, onProgress, async (file) => ({
         ...(await device.transfers.download(file)),
         body: "",
       }));
       if (status !== 200) throw new ApiError("serverFault", t("sync.error.serverFault"));
+      if (isWebPage(await device.files.readBytes(device.files.uriOf(path)))) throw unreachable();
     },
   };
 }

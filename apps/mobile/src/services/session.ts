@@ -1,6 +1,6 @@
 import { sessionResponseSchema, t, type SessionResponse, type User } from "@plumbmark/shared";
 import type { CoreDevice, HttpAnswer } from "../device";
-import { ApiError, isUnauthorized, readAnswer, sendJson, type Headers } from "./http";
+import { ApiError, isRefusal, readAnswer, sendJson, type Headers } from "./http";
 
 const SESSION_KEY = "plumbmark.session";
 // The iOS keychain outlives an uninstall, and this file doesn't.
@@ -11,7 +11,9 @@ export async function readStoredTokens({
   files,
 }: CoreDevice): Promise<SessionResponse | null> {
   const stored = (await files.exists(INSTALL_MARKER)) ? await secrets.get(SESSION_KEY) : null;
-  return stored === null ? null : sessionResponseSchema.parse(JSON.parse(stored));
+  if (stored === null) return null;
+  // What an older version stored in another shape means signing in again, not a failed start.
+  return sessionResponseSchema.safeParse(JSON.parse(stored)).data ?? null;
 }
 
 export async function storeTokens(
@@ -22,11 +24,17 @@ export async function storeTokens(
   if (!(await files.exists(INSTALL_MARKER))) await files.write(INSTALL_MARKER, "");
 }
 
+type Send = (headers: Headers) => Promise<HttpAnswer>;
+
+function signedOut(): ApiError {
+  return new ApiError("signedOut", t("account.expired"));
+}
+
 /** One sign-in of one person. Once it has ended it sends nothing more, whoever signs in next. */
 export interface Session {
   user: User;
   /** Sends with the access token. After a 401 it refreshes once and sends again. */
-  authorize(send: (headers: Headers) => Promise<HttpAnswer>): Promise<HttpAnswer>;
+  authorize(send: Send): Promise<HttpAnswer>;
   /** Removes the tokens and nothing else. */
   end(): Promise<void>;
 }
@@ -40,7 +48,7 @@ export function createSession(
   let refreshing: Promise<void> | null = null;
 
   function current(): SessionResponse {
-    if (!tokens) throw new ApiError("signedOut", t("account.expired"));
+    if (!tokens) throw signedOut();
     return tokens;
   }
 
@@ -52,27 +60,34 @@ export function createSession(
   }
 
   async function refresh(): Promise<void> {
-    const answer = await sendJson(device, "/auth/refresh", {
-      refreshToken: current().refreshToken,
-    });
-    if (isUnauthorized(answer)) await expire();
+    const { refreshToken } = current();
+    const answer = await sendJson(device, "/auth/refresh", { refreshToken });
+    if (isRefusal(answer)) await expire();
     if (!tokens) return;
     tokens = readAnswer(sessionResponseSchema, answer);
     await storeTokens(device, tokens);
   }
 
-  async function authorize(send: (headers: Headers) => Promise<HttpAnswer>): Promise<HttpAnswer> {
-    const used = current();
-    const answer = await send({ authorization: `Bearer ${used.accessToken}` });
+  async function sendSignedIn(send: Send): Promise<HttpAnswer> {
+    const answer = await send({ authorization: `Bearer ${current().accessToken}` });
+    // An answer that comes after sign-out is dropped: the next sign-in may be syncing by now.
+    if (!tokens) throw signedOut();
+    return answer;
+  }
+
+  async function authorize(send: Send): Promise<HttpAnswer> {
+    const used = tokens;
+    const answer = await sendSignedIn(send);
     if (answer.status !== 401) return answer;
+    if (tokens !== used) return authorize(send);
 
     // All callers that were refused with the same token share one refresh.
-    if (tokens === used) refreshing ??= refresh().finally(() => (refreshing = null));
+    refreshing ??= refresh().finally(() => (refreshing = null));
     await refreshing;
-    const secondAnswer = await send({ authorization: `Bearer ${current().accessToken}` });
-    if (!isUnauthorized(secondAnswer)) return secondAnswer;
+    const secondAnswer = await sendSignedIn(send);
+    if (secondAnswer.status !== 401 || !isRefusal(secondAnswer)) return secondAnswer;
     await expire();
-    throw new ApiError("signedOut", t("account.expired"));
+    throw signedOut();
   }
 
   async function end(): Promise<void> {

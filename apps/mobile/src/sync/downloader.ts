@@ -1,7 +1,8 @@
 import { unzipSync } from "fflate";
 import { forgetOrphans, listDownloaded, listWanted, markDownloaded } from "../db/downloads";
 import type { Download } from "../db/schema";
-import { ApiError } from "../services/http";
+import { isDiskFull } from "../services/diskFull";
+import { isNoAnswer } from "../services/http";
 import { createSignal, type Signal } from "../services/signal";
 import type { SyncContext, TransferProgress } from "./context";
 
@@ -60,14 +61,14 @@ export function createDownloader({ api, database, device, folder }: SyncContext)
   }
 
   async function fetchWanted(): Promise<void> {
-    const failures = new Map<string, ApiError>();
+    const failures = new Map<string, unknown>();
     let wanted: Download[];
     do {
       wanted = await listWanted(database.db, [...failures.keys()], WANTED_PER_QUERY);
       for (const download of wanted) {
         await fetch(download).catch((error: unknown) => {
-          // One file that the server can't give must not keep the others from the phone.
-          if (!(error instanceof ApiError && error.isAnswer)) throw error;
+          // One file that is missing or damaged must not keep the others from the phone.
+          if (isNoAnswer(error) || isDiskFull(error)) throw error;
           failures.set(download.url, error);
         });
       }

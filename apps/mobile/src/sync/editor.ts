@@ -3,6 +3,7 @@ import {
   findAccess,
   findRoot,
   judgeItem,
+  LIMITS,
   openLedger,
   Refusal,
   replayItem,
@@ -18,6 +19,9 @@ import { outbox, uploads } from "../db/schema";
 import type { CoreDevice } from "../device";
 import { rowLabel } from "../services/rowLabel";
 import { showEdited } from "./replay";
+
+// An item must fit in a push of its own, with the fields around it.
+const MAX_ITEM_BYTES = LIMITS.pushBytes - 1_000;
 
 type Movable = "task" | "checklist" | "dailyLog";
 
@@ -77,6 +81,7 @@ export async function openEditor(
       payload,
       editedAt: now.toISOString(),
     };
+    checkSize(item);
     const { changed } = await judgeItem(ledger, access, item);
     const createdRow = op === "create" ? changed?.row : undefined;
     const row = createdRow ?? replayItem(await ledger.need(item.entity, entityId), item);
@@ -110,6 +115,11 @@ export async function openEditor(
       await tx.insert(uploads).values({ projectId, entity, entityId, path, label });
     },
   };
+}
+
+function checkSize(item: PushItem): void {
+  const { length } = new TextEncoder().encode(JSON.stringify(item));
+  if (length > MAX_ITEM_BYTES) throw new Refusal("tooLarge", t("rules.tooLarge"));
 }
 
 async function subjectOf(

@@ -1,7 +1,7 @@
 import { retryDelayMs } from "@plumbmark/shared";
 import { projectsWithUnsentWork } from "../db/outbox";
 import type { Stop } from "../device";
-import { ApiError } from "../services/http";
+import { isNoAnswer } from "../services/http";
 import { createSignal, type Signal } from "../services/signal";
 import type { SyncContext } from "./context";
 import { oneAtATime } from "./oneAtATime";
@@ -34,14 +34,16 @@ export interface SyncEngine {
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { device, database } = context;
   const status = createSignal<SyncStatus>({ isSyncing: false, problem: null });
-  const behind = new Set<string>();
+  const withNewFiles: string[] = [];
   let openProjectId: string | null = null;
   let isStarted = false;
   let failures = 0;
+  let isRetryWaiting = false;
+  let isUrgent = false;
   let cancelTimer: Stop | undefined;
 
   const transfers = createTransfers(context, (projectIds) => {
-    projectIds.forEach((projectId) => behind.add(projectId));
+    withNewFiles.push(...new Set(projectIds));
     afterSave();
   });
 
@@ -53,26 +55,27 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       transfers.notePage(page);
       more = page.more;
     }
-    behind.delete(projectId);
-    void transfers.run();
   }
 
   async function syncProjects(): Promise<void> {
-    if (openProjectId !== null) behind.add(openProjectId);
-    for (const projectId of await projectsWithUnsentWork(database.db)) behind.add(projectId);
+    const withWork = await projectsWithUnsentWork(database.db);
+    const due = new Set([openProjectId ?? [], withWork, withNewFiles.splice(0)].flat());
 
     const errors: unknown[] = [];
-    for (const projectId of [...behind]) {
+    for (const projectId of due) {
       // A fault in one project must not hold up the others.
       await syncProject(projectId).catch((error: unknown) => {
-        if (error instanceof ApiError && !error.isAnswer) throw error;
+        if (isNoAnswer(error)) throw error;
         errors.push(error);
       });
     }
+    if (errors.length < due.size) void transfers.run();
     if (errors.length > 0) throw errors[0];
   }
 
-  const syncNow = oneAtATime(async () => {
+  const runRound = oneAtATime(async () => {
+    if (isRetryWaiting && !isUrgent) return;
+    isUrgent = isRetryWaiting = false;
     cancelTimer?.();
     status.set({ ...status.get(), isSyncing: true });
     const problem = await syncProjects().then(
@@ -80,16 +83,19 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       (error: unknown) => problemOf(error, device),
     );
     failures = problem ? failures + 1 : 0;
-    if (isStarted)
-      cancelTimer = device.clock.after(
-        problem ? retryDelayMs(failures) : POLL_INTERVAL_MS,
-        onTimer,
-      );
+    isRetryWaiting = problem !== null;
+    const delay = problem ? retryDelayMs(failures) : POLL_INTERVAL_MS;
+    if (isStarted) cancelTimer = device.clock.after(delay, onTimer);
     status.set({ isSyncing: false, problem });
   });
 
+  function syncNow(): Promise<void> {
+    isUrgent = true;
+    return runRound();
+  }
+
   function onTimer(): void {
-    if (failures > 0 || device.appState.isForeground()) void syncNow();
+    if (isRetryWaiting || device.appState.isForeground()) void syncNow();
   }
 
   function onNetworkChange(isConnected: boolean): void {
@@ -98,7 +104,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   function afterSave(): void {
-    if (isStarted && failures === 0) void syncNow();
+    if (isStarted) void runRound();
   }
 
   function start(): Stop {

@@ -1,6 +1,6 @@
 import type { CoreDevice } from "../device";
+import { isDiskFull, rootCause } from "../services/diskFull";
 import { ApiError } from "../services/http";
-import { isDiskFull } from "../services/diskFull";
 
 export type SyncProblem = "offline" | "serverFault" | "diskFull" | "appFault";
 
@@ -8,6 +8,6 @@ export type SyncProblem = "offline" | "serverFault" | "diskFull" | "appFault";
 export function problemOf(error: unknown, { crashReporter }: CoreDevice): SyncProblem {
   if (error instanceof ApiError) return error.isAnswer ? "serverFault" : "offline";
   if (isDiskFull(error)) return "diskFull";
-  crashReporter.report(error);
+  crashReporter.report(rootCause(error));
   return "appFault";
 }

@@ -8,7 +8,7 @@ import { replayWaiting, revertRows } from "./replay";
 import { storeServerRows } from "./serverRows";
 
 // Far under the server's limit, so that a batch gets through a weak signal within its deadline.
-const BATCH_CHARACTERS = 400_000;
+const BATCH_BYTES = 400_000;
 
 interface Answered {
   item: PushItem;
@@ -27,25 +27,32 @@ export async function pushWaiting(context: SyncContext, projectId: string): Prom
 }
 
 async function nextBatch(db: Db, projectId: string): Promise<PushItem[]> {
-  const { id, entity, entityId, op, payload, editedAt } = outbox;
+  const { position, id, entity, entityId, op, payload, editedAt } = outbox;
   const waiting = await db
-    .select({
-      item: { id, entity, entityId, op, payload, editedAt },
-      size: sql<number>`length(${payload})`,
-    })
+    .select({ position, bytes: sql<number>`octet_length(${payload})` })
     .from(outbox)
     .where(and(eq(outbox.state, "waiting"), eq(outbox.projectId, projectId)))
-    .orderBy(outbox.position)
+    .orderBy(position)
     .limit(LIMITS.pushItems);
+  if (waiting.length === 0) return [];
 
-  const batch: PushItem[] = [];
-  let characters = 0;
-  for (const { item, size } of waiting) {
-    characters += size;
-    if (characters > BATCH_CHARACTERS && batch.length > 0) break;
-    batch.push(item);
+  return db
+    .select({ id, entity, entityId, op, payload, editedAt })
+    .from(outbox)
+    .where(isIn(position, positionsThatFit(waiting)))
+    .orderBy(position);
+}
+
+/** The first item always fits: one that is larger than a batch travels alone. */
+function positionsThatFit(waiting: { position: number; bytes: number }[]): number[] {
+  const positions: number[] = [];
+  let total = 0;
+  for (const { position, bytes } of waiting) {
+    total += bytes;
+    if (total > BATCH_BYTES && positions.length > 0) break;
+    positions.push(position);
   }
-  return batch;
+  return positions;
 }
 
 async function send(

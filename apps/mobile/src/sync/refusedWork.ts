@@ -1,65 +1,82 @@
-import { replayItem, taskFields, taskSchema, updatePayload, type Task } from "@plumbmark/shared";
-import { and, eq } from "drizzle-orm";
+import { parseOrRefuse, taskFields, taskSchema, updatePayload, type Task } from "@plumbmark/shared";
+import { and, eq, notInArray } from "drizzle-orm";
 import { isIn, type Db } from "../db/database";
 import { listItemsAbout } from "../db/outbox";
 import { getRow } from "../db/rows";
-import { outbox, uploads, type OutboxItem } from "../db/schema";
+import { outbox, rows, uploads, type OutboxItem, type Upload } from "../db/schema";
+import { forgetUpload } from "../db/uploads";
 import type { SyncContext } from "./context";
-import { replayWaiting, revertRows } from "./replay";
+import { replayIfValid, replayWaiting, revertRows } from "./replay";
 
 // A subject's refused items always go together: a task with its opening, its photos and comments.
 
+function isOfTask(item: OutboxItem): boolean {
+  return item.entity === "task";
+}
+
 function setsTaskFields(item: OutboxItem): boolean {
-  return item.entity === "task" && (item.op === "create" || item.op === "update");
+  return isOfTask(item) && (item.op === "create" || item.op === "update");
 }
 
-/** The task as the person meant it, if its fields were refused: what they correct. */
+function opensDraft(item: OutboxItem): boolean {
+  return isOfTask(item) && item.op === "statusChange" && item.payload.from === "draft";
+}
+
+/** The task as the person meant it, if its fields or its opening were refused: what they correct. */
 export async function findRefusedTask(db: Db, taskId: string): Promise<Task | null> {
-  const items = (await listItemsAbout(db, taskId, "refused")).filter(setsTaskFields);
-  const start = items[0]?.createdRow ?? (await getRow(db, "task", taskId));
-  if (items.length === 0 || !start) return null;
-  return taskSchema.parse(items.reduce(replayItem, start));
+  const refused = await listItemsAbout(db, taskId, "refused");
+  const edits = refused.filter(setsTaskFields);
+  if (edits.length === 0 && !refused.some(opensDraft)) return null;
+
+  const start = (await getRow(db, "task", taskId)) ?? edits[0]?.createdRow;
+  return start ? taskSchema.parse(edits.reduce(replayIfValid, start)) : null;
 }
 
-/** Queues a subject's refused items again, each with a new id in its old place. */
+/**
+ * Queues a subject's refused items again, each with a new id in its old place. `corrections` are
+ * the fields that the person changed on the task that findRefusedTask gave.
+ */
 export async function resendRefused(
   { database, device }: SyncContext,
   subjectId: string,
-  corrected?: Task,
+  corrections?: Partial<Task>,
 ): Promise<void> {
   await database.write("rows", async (tx) => {
+    const meant = corrections && (await findRefusedTask(tx, subjectId));
     const refused = await takeOut(tx, subjectId, "refused");
     const editedAt = device.clock.now().toISOString();
-    const items = corrected ? await withCorrection(tx, refused, corrected, editedAt) : refused;
-    for (const item of items) {
+    const items = meant
+      ? await withCorrection(tx, refused, { ...meant, ...corrections }, editedAt)
+      : refused;
+    for (const [index, item] of items.entries()) {
+      const place = { id: device.newId(), position: refused[index]?.position };
       await tx
         .insert(outbox)
-        .values({ ...item, id: device.newId(), state: "waiting", message: null, attempts: 0 });
+        .values({ ...item, ...place, state: "waiting", message: null, attempts: 0 });
     }
-    await revertRows(
-      tx,
-      items.map((item) => item.entityId),
-    );
+    const rowIds = items.map((item) => item.entityId);
+    await revertRows(tx, rowIds);
     await replayWaiting(tx);
   });
 }
 
-/** Folds the items that set the task's fields into one, which sets the corrected ones. */
+/** Folds the items that set the task's fields into one, which comes first and sets these. */
 async function withCorrection(
   tx: Db,
   items: OutboxItem[],
   corrected: Task,
   editedAt: string,
 ): Promise<OutboxItem[]> {
-  const first = items.find(setsTaskFields);
-  const others = items.filter((item) => !setsTaskFields(item));
-  const fields = taskFields.parse(corrected);
-  if (first?.op === "create")
-    return [{ ...first, payload: fields, createdRow: corrected }, ...others];
+  const first = items.find(isOfTask);
+  if (!first) return items;
 
+  const others = items.filter((item) => !setsTaskFields(item));
+  const fields = parseOrRefuse(taskFields, corrected);
   const current = await getRow(tx, "task", corrected.id);
-  if (!first || !current) return items;
-  return [{ ...first, payload: updatePayload(current, fields), editedAt }, ...others];
+  const correction: Partial<OutboxItem> = current
+    ? { op: "update", payload: updatePayload(current, fields), createdRow: null, editedAt }
+    : { op: "create", payload: fields, createdRow: { ...corrected, ...fields } };
+  return [{ ...first, ...correction }, ...others];
 }
 
 export async function discardRefused(
@@ -69,9 +86,21 @@ export async function discardRefused(
   const orphanedFiles = await database.write("rows", async (tx) => {
     const creates = (await takeOut(tx, subjectId, "refused")).filter(({ op }) => op === "create");
     const ids = creates.map((item) => item.entityId);
-    return tx.delete(uploads).where(isIn(uploads.entityId, ids)).returning();
+    // A row that did reach the server, on a try whose answer was lost, still needs its file.
+    const stored = tx.select({ id: rows.id }).from(rows).where(isIn(rows.id, ids));
+    const isOrphaned = and(isIn(uploads.entityId, ids), notInArray(uploads.entityId, stored));
+    return tx.delete(uploads).where(isOrphaned).returning();
   });
   for (const { path } of orphanedFiles) await device.files.remove(device.files.uriOf(path));
+}
+
+/** Gives up on a file that has failed. Its row stays. */
+export async function discardUpload(
+  { database, device }: SyncContext,
+  upload: Upload,
+): Promise<void> {
+  await database.write("files", (tx) => forgetUpload(tx, upload));
+  await device.files.remove(device.files.uriOf(upload.path));
 }
 
 /** The person has read that someone else's later change stands. */

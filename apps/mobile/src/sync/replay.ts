@@ -1,4 +1,4 @@
-import { replayItem, type EntityName, type Rows } from "@plumbmark/shared";
+import { Refusal, replayItem, type EntityName, type PushItem, type Rows } from "@plumbmark/shared";
 import { and, eq, isNull, or, sql } from "drizzle-orm";
 import { isIn, type Db } from "../db/database";
 import { outbox, rows } from "../db/schema";
@@ -43,7 +43,17 @@ export async function replayWaiting(tx: Db): Promise<void> {
   const edited = new Map<string, EditedRow>();
   for (const { item, serverRow } of unplayed) {
     const row = edited.get(item.entityId)?.row ?? serverRow ?? item.createdRow;
-    if (row) edited.set(item.entityId, { entity: item.entity, row: replayItem(row, item) });
+    if (row) edited.set(item.entityId, { entity: item.entity, row: replayIfValid(row, item) });
   }
   for (const editedRow of edited.values()) await showEdited(tx, editedRow);
+}
+
+/** An item from before an upgrade may break today's rules. The server will refuse it in words. */
+export function replayIfValid(row: Rows[EntityName], item: PushItem): Rows[EntityName] {
+  try {
+    return replayItem(row, item);
+  } catch (error) {
+    if (error instanceof Refusal) return row;
+    throw error;
+  }
 }

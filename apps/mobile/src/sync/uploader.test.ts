@@ -112,7 +112,7 @@ test("a round that ended before the connection broke starts no further pass", as
   const rounds = [phone.account().sync.syncNow];
   backend.setMode(async () => {
     await rounds.pop()?.();
-    return "offline";
+    return "offline" as const;
   }, "POST /media");
 
   await phone.sync();
