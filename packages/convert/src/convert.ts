@@ -26,7 +26,7 @@ async function convertByFormat(job: ConversionJob): Promise<Conversion> {
     case "jpg":
     case "png": {
       const { convertImage } = await import("./sheets/convertImage");
-      return { outcome: "sheets", format, sheets: [await convertImage(job)] };
+      return { outcome: "sheets", format, sheets: [await convertImage(job, format)] };
     }
     case "dwg": {
       const { convertDwg } = await import("./dwg/convertDwg");

@@ -8,9 +8,11 @@ import type { Conversion, ConversionJob } from "../conversion";
 export const CONVERSION_TIME_LIMIT_MS = 15 * 60_000;
 const CONVERSION_MEMORY_LIMIT_BYTES = 4 * 1024 ** 3;
 
-export interface Limits {
-  timeMs: number;
-  memoryBytes: number;
+interface ChildOptions {
+  timeMs?: number;
+  memoryBytes?: number;
+  /** Stops the conversion, which then rejects: that is no fault of the file. */
+  signal?: AbortSignal;
 }
 
 export interface Order {
@@ -22,22 +24,29 @@ export interface Order {
 /** Converts in a process of its own, so that no file can crash, block or bloat the server. */
 export async function convertInChild(
   job: ConversionJob,
-  limits: Limits = { timeMs: CONVERSION_TIME_LIMIT_MS, memoryBytes: CONVERSION_MEMORY_LIMIT_BYTES },
+  {
+    timeMs = CONVERSION_TIME_LIMIT_MS,
+    memoryBytes = CONVERSION_MEMORY_LIMIT_BYTES,
+    signal,
+  }: ChildOptions = {},
 ): Promise<Conversion> {
-  const child = startChild(limits);
-  const order: Order = { job, memoryBytes: limits.memoryBytes, parentId: process.pid };
+  signal?.throwIfAborted();
+  const child = startChild({ job, memoryBytes, parentId: process.pid });
   let conversion: Conversion | undefined;
-  let timedOut = false;
   child.once("message", (answer: Conversion) => (conversion = answer));
-  child.once("spawn", () => child.send(order));
-  const timer = setTimeout(() => {
-    timedOut = true;
-    stopGroup(child);
-  }, limits.timeMs);
-  await once(child, "close").finally(() => clearTimeout(timer));
+
+  const timeout = AbortSignal.timeout(timeMs);
+  const stop = (): void => stopGroup(child);
+  for (const reason of [timeout, signal]) reason?.addEventListener("abort", stop);
+  try {
+    await once(child, "close");
+  } finally {
+    for (const reason of [timeout, signal]) reason?.removeEventListener("abort", stop);
+  }
 
   if (conversion) return conversion;
-  if (timedOut) return { outcome: "failed", message: t("conversion.tookTooLong") };
+  signal?.throwIfAborted();
+  if (timeout.aborted) return { outcome: "failed", message: t("conversion.tookTooLong") };
   // Both the watchdog and the kernel answer a lack of memory with this signal.
   if (child.signalCode === "SIGKILL") {
     return { outcome: "failed", message: t("conversion.outOfMemory") };
@@ -45,18 +54,19 @@ export async function convertInChild(
   return { outcome: "failed", message: t("conversion.crashed") };
 }
 
-function startChild(limits: Limits): ChildProcess {
+function startChild(order: Order): ChildProcess {
   const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
-  const heapMegabytes = Math.ceil(limits.memoryBytes / 1024 ** 2);
+  const heapMegabytes = Math.ceil(order.memoryBytes / 1024 ** 2);
   // The child reads strangers' files, so it gets none of the server's secrets.
   const { PATH, HOME, TMPDIR, LANG } = process.env;
-  return fork(new URL("./main.ts", import.meta.url), {
+  const child = fork(new URL("./main.ts", import.meta.url), {
     execArgv: ["--import", tsx.href, `--max-old-space-size=${heapMegabytes}`],
     env: { PATH, HOME, TMPDIR, LANG },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
     // It leads a process group, so that a Revit converter that it starts is stopped with it.
     detached: true,
   });
+  return child.once("spawn", () => child.send(order));
 }
 
 function stopGroup(child: ChildProcess): void {

@@ -21,7 +21,8 @@ export async function convertDwg(job: ConversionJob): Promise<Sheet> {
   const marks = shown.flat();
   const frame = frameAround(marks);
   if (!frame) throw new UnusableFile([t("conversion.dwg.nothingToDraw"), ...warnings].join(" "));
-  return { ...(await writeSheet(paint(marks, frame), job.outputDir)), warnings };
+  const sheet = await writeSheet(paint(marks, frame), { outputDir: job.outputDir });
+  return { ...sheet, warnings };
 }
 
 /** Model space or, when that is empty, the first layout that isn't. */

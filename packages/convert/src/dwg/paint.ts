@@ -10,7 +10,8 @@ import { isTooFine, paintFamily } from "./paintPattern";
 
 const THINNEST_LINE_MM = 0.25;
 /** A solid fill up to this size is an arrowhead or a dot, and is drawn in full ink. */
-const LARGEST_SYMBOL_MM = 6;
+const LARGEST_SYMBOL_MM = 4;
+const NEARLY_WHITE = 240;
 const FILL_STRENGTH = 0.35;
 const PATTERN_STRENGTH = 0.45;
 
@@ -111,6 +112,8 @@ function setPath(canvas: SKRSContext2D, loops: Point[][], frame: Frame): void {
 }
 
 function isSymbol(fill: Fill, frame: Frame): boolean {
+  const isWhite = fill.colour.every((channel) => channel >= NEARLY_WHITE);
+  if (isWhite) return false;
   const size = Math.max(...boundsOf([fill]).getSize(new Vector2()));
   return size * frame.pixelsPerUnit <= LARGEST_SYMBOL_MM * PIXELS_PER_MM;
 }

@@ -1,34 +1,61 @@
 import { readFile } from "node:fs/promises";
-import { type CadDocument, DwgReader, NotificationType } from "@node-projects/acad-ts";
+import { type CadDocument, DwgReader, ObjectType } from "@node-projects/acad-ts";
 import { t } from "@plumbmark/shared/texts";
 import { UnusableFile } from "../conversion";
 
-/** The first six bytes name the version: these are R13 and 2018. */
-const OLDEST_VERSION = "AC1012";
-const NEWEST_VERSION = "AC1032";
+/** A DWG's first six bytes name its version. */
+const VERSIONS = { r13: "AC1012", r2004: "AC1018", r2018: "AC1032" };
+/** From 2004 on, the lowest bit of this byte says that the data is encrypted. */
+const SECURITY_FLAGS_OFFSET = 0x18;
+/** How the reader reports an object that it skipped, with a type number if it is a built-in one. */
+const SKIPPED_OBJECT = /^Could not read (\d+)?/;
 
 export interface DwgFile {
   document: CadDocument;
-  /** How many objects the reader had to skip. */
+  /** How many entities the reader had to skip. */
   unreadable: number;
 }
 
 export async function readDwg(path: string): Promise<DwgFile> {
   const bytes = await readFile(path);
   const version = bytes.toString("latin1", 0, 6);
-  if (version < OLDEST_VERSION || version > NEWEST_VERSION) {
+  if (version < VERSIONS.r13 || version > VERSIONS.r2018) {
     throw new UnusableFile(t("conversion.dwg.unknownVersion"));
   }
+  const isModern = version >= VERSIONS.r2004;
+  if (isModern && (bytes[SECURITY_FLAGS_OFFSET] ?? 0) & 1) {
+    throw new UnusableFile(t("conversion.dwg.locked"));
+  }
 
-  let unreadable = 0;
-  const reader = new DwgReader(new Uint8Array(bytes).buffer, (_, { notificationType }) => {
-    if (notificationType === NotificationType.Error) unreadable++;
+  let reportedSkips = 0;
+  const document = parse(bytes, (message) => {
+    if (reportsSkippedEntity(message)) reportedSkips++;
   });
+  return { document, unreadable: isModern ? countMissingEntities(document) : reportedSkips };
+}
+
+function parse(bytes: Buffer, onNotice: (message: string) => void): CadDocument {
+  const reader = new DwgReader(new Uint8Array(bytes).buffer, (_, notice) =>
+    onNotice(notice.message),
+  );
   reader.configuration.keepUnknownEntities = true;
   try {
-    const document = reader.read();
-    return { document, unreadable };
+    return reader.read();
   } catch (cause) {
     throw new UnusableFile(t("conversion.dwg.damaged"), { cause });
   }
+}
+
+/** From 2004 on, each block lists its entities, so those that never arrived can be counted. */
+function countMissingEntities(document: CadDocument): number {
+  const handles = [...(document.blockRecords ?? [])].flatMap((block) => block.ownedObjectHandles);
+  return handles.filter((handle) => !document.getCadObject(handle)).length;
+}
+
+/** The types from block control to multiline style are table entries, which are never drawn. */
+function reportsSkippedEntity(message: string): boolean {
+  const match = SKIPPED_OBJECT.exec(message);
+  if (!match) return false;
+  const type = Number(match[1]);
+  return !(type >= ObjectType.BLOCK_CONTROL_OBJ && type <= ObjectType.MLINESTYLE);
 }

@@ -1,23 +1,15 @@
 import { readFile } from "node:fs/promises";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { t } from "@plumbmark/shared/texts";
-import type { Size } from "@plumbmark/shared/tiles";
 import { type ConversionJob, type Sheet, UnusableFile } from "../conversion";
-import { cappedSize, PIXELS_PER_INCH, rasterOf } from "../sheets/raster";
-import { writeSheet } from "../sheets/writeSheet";
+import { convertPage } from "./convertPage";
 import { offerSubstituteFont } from "./substituteFont";
 
 const MAX_PAGES = 200;
-const PIXELS_PER_POINT = PIXELS_PER_INCH / 72;
-/** Large sheets are often plotted onto A3 or A4, where 200 dpi would blur their small print. */
-const MIN_LONG_EDGE = 4096;
 
 // From PDFium's fpdfview.h.
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
-const FPDF_ANNOT = 0x01;
-const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const WHITE = 0xffffffff;
 
 /** A sheet for each page. */
 export async function convertPdf(job: ConversionJob): Promise<Sheet[]> {
@@ -32,14 +24,17 @@ export async function convertPdf(job: ConversionJob): Promise<Sheet[]> {
     throw new UnusableFile(t("conversion.pdf.tooManyPages", { pages, limit: MAX_PAGES }));
   }
 
-  const sheets: Sheet[] = [];
+  const sheets: Promise<Sheet>[] = [];
   for (let number = 1; number <= pages; number++) {
-    sheets.push(await convertPage(engine, document, number, job.outputDir));
+    sheets.push(convertPage(engine, document, number, job.outputDir));
+    // One page is encoded while the next is drawn. More at once would only fill the memory.
+    await sheets.at(-2);
   }
-  return sheets;
+  return Promise.all(sheets);
 }
 
 function openDocument(engine: WrappedPdfiumModule, bytes: Buffer): number {
+  if (isCutOff(bytes)) throw new UnusableFile(t("conversion.pdf.damaged"));
   const address = engine.pdfium.wasmExports.malloc(bytes.length);
   engine.pdfium.HEAPU8.set(bytes, address);
   const document = engine.FPDF_LoadMemDocument(address, bytes.length, "");
@@ -48,32 +43,7 @@ function openDocument(engine: WrappedPdfiumModule, bytes: Buffer): number {
   throw new UnusableFile(t(isLocked ? "conversion.pdf.locked" : "conversion.pdf.damaged"));
 }
 
-async function convertPage(
-  engine: WrappedPdfiumModule,
-  document: number,
-  number: number,
-  outputDir: string,
-): Promise<Sheet> {
-  const page = engine.FPDF_LoadPage(document, number - 1);
-  if (page === 0) throw new UnusableFile(t("conversion.pdf.damagedPage", { page: number }));
-  const size = sizeInPixels(engine.FPDF_GetPageWidthF(page), engine.FPDF_GetPageHeightF(page));
-  const { width, height } = size;
-
-  const bitmap = engine.FPDFBitmap_Create(width, height, 0);
-  if (bitmap === 0) throw new UnusableFile(t("conversion.outOfMemory"));
-  engine.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-  const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
-  engine.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
-  engine.FPDF_ClosePage(page);
-
-  // This is a view into PDFium's memory, which any call may move: make none until it is tiled.
-  const bytes = engine.pdfium.HEAPU8.subarray(engine.FPDFBitmap_GetBuffer(bitmap));
-  const sheet = await writeSheet(rasterOf(size, bytes), outputDir, number);
-  engine.FPDFBitmap_Destroy(bitmap);
-  return sheet;
-}
-
-function sizeInPixels(pointsWide: number, pointsHigh: number): Size {
-  const scale = Math.max(PIXELS_PER_POINT, MIN_LONG_EDGE / Math.max(pointsWide, pointsHigh));
-  return cappedSize({ width: pointsWide * scale, height: pointsHigh * scale });
+/** PDFium opens some files that are cut off, and draws the missing parts as bare paper. */
+function isCutOff(bytes: Buffer): boolean {
+  return bytes.lastIndexOf("%%EOF") < bytes.lastIndexOf(" 0 obj");
 }

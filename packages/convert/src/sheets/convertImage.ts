@@ -6,7 +6,7 @@ import { writeSheet } from "./writeSheet";
 
 const MAX_MEGAPIXELS = 600;
 
-export async function convertImage(job: ConversionJob): Promise<Sheet> {
+export async function convertImage(job: ConversionJob, format: "jpg" | "png"): Promise<Sheet> {
   // Cameras and scanners write harmless oddities, so a decoder's warning isn't a failure.
   const image = sharp(job.inputPath, { failOn: "error", limitInputPixels: false });
   const { autoOrient: upright } = await image.metadata().catch(refuseAsDamaged);
@@ -25,7 +25,7 @@ export async function convertImage(job: ConversionJob): Promise<Sheet> {
     .raw()
     .toBuffer()
     .catch(refuseAsDamaged);
-  return writeSheet(rasterOf(size, bytes), job.outputDir);
+  return writeSheet(rasterOf(size, bytes), { outputDir: job.outputDir, isScan: format === "jpg" });
 }
 
 function refuseAsDamaged(cause: unknown): never {

@@ -13,6 +13,10 @@ export function rasterOf({ width, height }: Size, bytes: Uint8Array): Raster {
   return { width, height, pixels: new Int32Array(bytes.buffer, bytes.byteOffset, width * height) };
 }
 
+export function bytesOf(pixels: Int32Array): Buffer {
+  return Buffer.from(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+}
+
 /** The size in whole pixels, shrunk in proportion if it is more than a sheet may have. */
 export function cappedSize({ width, height }: Size): Size {
   const scale = Math.min(
@@ -26,36 +30,34 @@ export function cappedSize({ width, height }: Size): Size {
   };
 }
 
-/** The share of a region's pixels that differ from the one before: 0 if blank, near 1 in a photo. */
-export function busyness({ pixels, width }: Raster, region: Rectangle): number {
-  let previous = pixels[region.y * width + region.x];
-  let changes = 0;
-  for (let row = region.y; row < region.y + region.height; row++) {
-    const start = row * width + region.x;
-    for (let index = start; index < start + region.width; index++) {
-      if (pixels[index] === previous) continue;
-      previous = pixels[index];
-      changes++;
-    }
+export function cropInto(target: Int32Array, source: Raster, region: Rectangle): Raster {
+  const { x, y, width, height } = region;
+  for (let row = 0; row < height; row++) {
+    target.set(rowOf(source, y + row).subarray(x, x + width), row * width);
   }
-  return changes / (region.width * region.height);
+  return { width, height, pixels: target.subarray(0, width * height) };
 }
 
 /** Half the width and height, rounded up. */
 export function halve(source: Raster): Raster {
   const width = Math.ceil(source.width / 2);
   const height = Math.ceil(source.height / 2);
-  const pixels = new Int32Array(width * height);
+  const half = { width, height, pixels: new Int32Array(width * height) };
   for (let y = 0; y < height; y++) {
-    const upper = rowOf(source, 2 * y);
     const lower = rowOf(source, Math.min(2 * y + 1, source.height - 1));
-    for (let x = 0; x < width; x++) {
-      const left = 2 * x;
-      const right = Math.min(left + 1, source.width - 1);
-      pixels[y * width + x] = blend(upper[left], upper[right], lower[left], lower[right]);
-    }
+    halveRows(rowOf(source, 2 * y), lower, rowOf(half, y));
   }
-  return { width, height, pixels };
+  return half;
+}
+
+function halveRows(upper: Int32Array, lower: Int32Array, target: Int32Array): void {
+  const last = upper.length - 1;
+  for (let left = 0; left <= last; left += 2) {
+    const right = left < last ? left + 1 : last;
+    const first = upper[left] ?? 0;
+    const isFlat = first === upper[right] && first === lower[left] && first === lower[right];
+    target[left >> 1] = isFlat ? first : blend(first, upper[right], lower[left], lower[right]);
+  }
 }
 
 function rowOf({ pixels, width }: Raster, y: number): Int32Array {
@@ -64,7 +66,6 @@ function rowOf({ pixels, width }: Raster, y: number): Int32Array {
 
 // The darkest of the four counts twice. A plain average fades thin lines out of the overview.
 function blend(first = 0, second = 0, third = 0, fourth = 0): number {
-  if (first === second && first === third && first === fourth) return first;
   let blended = 0;
   for (let shift = 0; shift < 32; shift += 8) {
     const a = (first >> shift) & 0xff;
