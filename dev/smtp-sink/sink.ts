@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import type { Socket } from "node:net";
 import { buffer } from "node:stream/consumers";
 import { SMTPServer, type SMTPServerOptions, type SMTPServerSession } from "smtp-server";
 import { z } from "zod";
@@ -47,7 +46,6 @@ export async function startSmtpSink(options: SinkOptions = {}): Promise<SmtpSink
   const behaviours = new Map<string | undefined, Behaviour>();
   const behaviourFor = (address: string): Behaviour =>
     behaviours.get(address) ?? behaviours.get(undefined) ?? "accept";
-  const sockets = new Set<Socket>();
 
   async function receive(
     source: Buffer,
@@ -61,8 +59,7 @@ export async function startSmtpSink(options: SinkOptions = {}): Promise<SmtpSink
     const behaviour = behaviourFor(mail.to);
     (behaviour === "accept" ? mails : unaccepted).push(mail);
 
-    if (behaviour === "drop")
-      [...sockets].find((socket) => socket.remotePort === session.remotePort)?.destroy();
+    if (behaviour === "drop") [...smtp.connections].find(({ id }) => id === session.id)?.close();
     else if (behaviour !== "hang") answer(refusal(behaviour, "message"));
   }
 
@@ -79,17 +76,13 @@ export async function startSmtpSink(options: SinkOptions = {}): Promise<SmtpSink
   });
   // A sender that vanishes, or that refuses our certificate, is no fault of the sink's.
   smtp.on("error", () => undefined);
-  smtp.server.on("connection", (socket: Socket) => {
-    sockets.add(socket);
-    socket.on("close", () => sockets.delete(socket));
-  });
 
   async function listen(port: number): Promise<void> {
     await once(smtp.server.listen(port, HOST), "listening");
   }
   async function goDown(): Promise<void> {
     const closed = new Promise((resolve) => smtp.server.close(resolve));
-    sockets.forEach((socket) => socket.destroy());
+    smtp.connections.forEach((connection) => connection.close());
     await closed;
   }
 

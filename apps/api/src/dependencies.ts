@@ -30,11 +30,11 @@ export async function openDependencies(settings: Settings): Promise<Dependencies
     onConnectionLost: (err) => log.warn({ err }, "A connection to PostgreSQL was lost"),
   });
   await checkReachable(db);
-  await migrateDatabase(db);
+  const jobs = await migrateDatabase(db, () => openJobs(db, log));
 
   return {
     db,
-    jobs: await openJobs(db, log),
+    jobs,
     mailer: createSmtpMailer(settings),
     storage,
     clock: () => new Date(),

@@ -11,13 +11,13 @@ export function startWorkers(dependencies: Dependencies): Worker[] {
     startWorker(dependencies, {
       queue: "mail",
       atOnce: SMTP_CONNECTIONS,
-      pollMs: 250,
+      pollMs: 100,
       handle: deliverMail,
     }),
     startWorker(dependencies, {
       queue: "conversion",
       atOnce: 2,
-      pollMs: 500,
+      pollMs: 250,
       handle: convertUpload,
     }),
     startWorker(dependencies, { queue: "sweep", atOnce: 1, pollMs: 60_000, handle: sweep }),

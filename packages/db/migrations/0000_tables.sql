@@ -249,6 +249,7 @@ CREATE TABLE "upload" (
 	"entityId" uuid NOT NULL,
 	"fileUrl" text NOT NULL,
 	"state" text DEFAULT 'processing' NOT NULL,
+	"claimedUntil" timestamp with time zone,
 	"starts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint

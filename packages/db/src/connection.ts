@@ -23,6 +23,7 @@ export function openDatabase({ url, poolSize, onConnectionLost }: DatabaseOption
     connectionString: url,
     max: poolSize,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
   });

@@ -2,11 +2,11 @@ import { doneResponseSchema, Refusal, t } from "@plumbmark/shared";
 import type { Dependencies } from "../dependencies";
 import { DONE, type Api } from "../http/api";
 
-export function healthRoutes(app: Api, { db }: Dependencies): void {
+export function healthRoutes(app: Api, { db, log }: Dependencies): void {
   app.get(
     "/health",
-    { logLevel: "warn", schema: { response: { 200: doneResponseSchema } } },
-    async ({ log }) => {
+    { logLevel: "silent", schema: { response: { 200: doneResponseSchema } } },
+    async () => {
       try {
         await db.$client.query("select 1");
         return DONE;

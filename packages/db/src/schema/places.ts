@@ -1,6 +1,6 @@
 import type { Area, ConversionState, Drawing, MapLayer, ModelSet } from "@plumbmark/shared";
-import { boolean, index, integer, json, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { pullIndex, syncedColumns } from "./project";
+import { boolean, index, integer, json, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { MOMENT, pullIndex, syncedColumns } from "./project";
 
 export const area = pgTable(
   "area",
@@ -81,6 +81,7 @@ export const upload = pgTable(
     entityId: uuid().notNull(),
     fileUrl: text().notNull(),
     state: text().$type<ConversionState>().notNull().default("processing"),
+    claimedUntil: timestamp(MOMENT),
     /** More than one means that a server stopped in mid-conversion. */
     starts: integer().notNull().default(0),
   },

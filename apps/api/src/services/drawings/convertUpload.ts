@@ -1,42 +1,35 @@
 import type { Conversion } from "@plumbmark/convert";
 import { tables, type Upload } from "@plumbmark/db";
 import { entityRow, t } from "@plumbmark/shared";
-import { and, eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Dependencies } from "../../dependencies";
 import type { JobResult } from "../jobs/worker";
 import { writeProject, type LockedProject } from "../projects/transactions";
+import { withClaimOn } from "./claims";
 import { keepResult, type KeptResult } from "./keepResult";
 import { refreshModelSet } from "./modelSet";
 import { findUploads } from "./uploads";
 import { findMisfit, saveVersions } from "./versions";
 
-const { upload: uploadTable } = tables;
-
 // So that a file which takes its server down with it isn't tried for ever.
 const MAX_STARTS = 3;
 
 /** The job that turns an uploaded file into a drawing's next version, or a GIS layer's shapes. */
-export async function convertUpload(
+export function convertUpload(
   dependencies: Dependencies,
   uploadId: string,
   signal: AbortSignal,
 ): Promise<JobResult> {
-  const { db, storage } = dependencies;
-  const [upload] = await db
-    .update(uploadTable)
-    .set({ starts: sql`${uploadTable.starts} + 1` })
-    .where(and(eq(uploadTable.id, uploadId), eq(uploadTable.state, "processing")))
-    .returning();
-  if (!upload) return "done";
-
-  const result = await storage.withScratch(async (outputDir) =>
-    keepResult(storage, upload, await convertFile(dependencies, upload, outputDir, signal)),
-  );
-  await writeProject(dependencies, upload.projectId, async (project) => {
-    await settle(project, upload, result);
-    if (result.outcome === "versions") await refreshModelSet(dependencies, project);
+  const { storage } = dependencies;
+  return withClaimOn(dependencies, uploadId, async (upload) => {
+    const result = await storage.withScratch(async (outputDir) =>
+      keepResult(storage, upload, await convertFile(dependencies, upload, outputDir, signal)),
+    );
+    await writeProject(dependencies, upload.projectId, async (project) => {
+      await settle(project, upload, result);
+      if (result.outcome === "versions") await refreshModelSet(dependencies, project);
+    });
   });
-  return "done";
 }
 
 async function convertFile(
@@ -45,8 +38,9 @@ async function convertFile(
   outputDir: string,
   signal: AbortSignal,
 ): Promise<Conversion> {
-  if (upload.starts > MAX_STARTS)
+  if (upload.starts > MAX_STARTS) {
     return { outcome: "failed", message: t("server.drawing.interrupted") };
+  }
 
   const job = {
     kind: upload.entity,
@@ -60,7 +54,10 @@ async function convertFile(
   return conversion;
 }
 
-/** Uploads may finish in any order. The row ends on the latest that worked, with the state of the latest. */
+/**
+ * Uploads may finish in any order. The row ends on the latest file that worked, and its state is
+ * that of the latest file.
+ */
 async function settle(project: LockedProject, upload: Upload, result: KeptResult): Promise<void> {
   const uploads = await findUploads(project, upload);
   if (!uploads.some(({ id, state }) => id === upload.id && state === "processing")) return;
@@ -69,7 +66,7 @@ async function settle(project: LockedProject, upload: Upload, result: KeptResult
   const isOvertaken = later.some(({ state }) => state === "ready");
   const error = isOvertaken ? null : await useResult(project, upload, result);
   const state = error === null ? "ready" : "failed";
-  await project.tx.update(uploadTable).set({ state }).where(eq(uploadTable.id, upload.id));
+  await project.tx.update(tables.upload).set({ state }).where(eq(tables.upload.id, upload.id));
   if (later.length > 0) return;
 
   const row = await project.ledger.need(upload.entity, upload.entityId);

@@ -21,14 +21,7 @@ export function findUploads(
     .orderBy(desc(upload.sequence));
 }
 
-export async function findLatestUpload(
-  project: ProjectView,
-  owner: UploadOwner,
-): Promise<Upload | undefined> {
-  return (await findUploads(project, owner))[0];
-}
-
-/** The same bytes again change nothing, unless they failed: the server may have learnt to read them. */
+/** The same bytes again change nothing, unless they failed: a converter may have been set up. */
 export async function queueConversion(
   { jobs }: Dependencies,
   project: LockedProject,
@@ -36,7 +29,7 @@ export async function queueConversion(
   fileUrl: string,
 ): Promise<void> {
   const owner = { entity, entityId: row.id };
-  const latest = await findLatestUpload(project, owner);
+  const [latest] = await findUploads(project, owner);
   if (latest?.fileUrl === fileUrl && latest.state !== "failed") return;
 
   const id = randomUUID();

@@ -1,15 +1,11 @@
-import { CONVERSION_TIME_LIMIT_MS } from "@plumbmark/convert";
 import type { Connection, Database } from "@plumbmark/db";
 import PgBoss from "pg-boss";
 import type { Log } from "../../log";
 
 /** How long a job may be at work before it counts as lost and is handed out again. */
-export const JOB_EXPIRY_MS = {
-  mail: 60_000,
-  conversion: CONVERSION_TIME_LIMIT_MS + 60_000,
-  sweep: 600_000,
-};
-export type Queue = keyof typeof JOB_EXPIRY_MS;
+export const JOB_EXPIRY_MS = 60_000;
+
+export type Queue = "mail" | "conversion" | "sweep";
 
 /** A job names one row: a mail or an upload. That row says what is left to do. */
 export interface Job {
@@ -28,23 +24,27 @@ export interface Jobs {
 }
 
 // Handlers decide when to give up, so pg-boss itself never drops a job.
-const KEEP_TRYING = { retryLimit: 1_000_000, retryDelay: 5, retentionDays: 3650 };
+const KEEP_TRYING = {
+  retryLimit: 1_000_000,
+  retryDelay: 2,
+  retryBackoff: true,
+  retentionDays: 3650,
+};
 
 export async function openJobs(db: Database, log: Log): Promise<Jobs> {
   const boss = new PgBoss({
     db: bossConnection(db),
     schedule: false,
     maintenanceIntervalSeconds: 5,
+    expireInSeconds: JOB_EXPIRY_MS / 1000,
     ...KEEP_TRYING,
   });
   boss.on("error", (err) => log.warn({ err }, "The job queue's upkeep failed"));
   await boss.start();
-  for (const [name, expiryMs] of Object.entries(JOB_EXPIRY_MS)) {
-    // A short queue holds one waiting job at most, however many servers add one.
-    const policy = name === "sweep" ? "short" : "standard";
-    await boss.createQueue(name);
-    await boss.updateQueue(name, { name, policy, expireInSeconds: expiryMs / 1000 });
-  }
+  await boss.createQueue("mail");
+  await boss.createQueue("conversion");
+  // A short queue holds one waiting job at most, however many servers add one.
+  await boss.createQueue("sweep", { name: "sweep", policy: "short" });
   await boss.send("sweep", { rowId: "" });
 
   return {

@@ -13,7 +13,7 @@ import { readSmtpFailure, type SmtpFailure } from "./smtpFailure";
 const GIVE_UP_AFTER_HOURS = 3 * 24;
 const PHOTO_CHECK_INTERVAL_MS = 1_000;
 // A try ends before its job expires, so no other worker is given a mail that is still being sent.
-const TRY_LIMIT_MS = JOB_EXPIRY_MS.mail - 10_000;
+const TRY_LIMIT_MS = JOB_EXPIRY_MS - 10_000;
 
 /** The job that sends one mail. The mail's row says whether it has gone. */
 export async function deliverMail(

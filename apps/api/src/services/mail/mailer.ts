@@ -1,4 +1,5 @@
 import { createTransport } from "nodemailer";
+import { encodeWord } from "nodemailer/lib/mime-funcs";
 import type { Settings } from "../../settings";
 
 export const SMTP_CONNECTIONS = 5;
@@ -30,7 +31,7 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings):
   const transport = createTransport({
     url: SMTP_URL,
     // With a login, a server that offers no STARTTLS is refused before the password is sent.
-    requireTLS: new URL(SMTP_URL).username !== "",
+    requireTLS: SMTP_URL.includes("@"),
     pool: true,
     maxConnections: SMTP_CONNECTIONS,
     connectionTimeout: 10_000,
@@ -40,11 +41,14 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings):
   const asMessageId = (id: string): string => `<${id}@${new URL(PUBLIC_URL).hostname}>`;
 
   return {
-    async send(id, { pictures, threadId, ...message }, signal) {
+    async send(id, { to, subject, html, text, pictures, threadId }, signal) {
       const thread = threadId && asMessageId(threadId);
       await transport.sendMail({
-        ...message,
         from: MAIL_FROM,
+        to: { ...to, name: asHeaderText(to.name) },
+        subject: asHeaderText(subject),
+        html,
+        text,
         messageId: asMessageId(id),
         inReplyTo: thread,
         references: thread,
@@ -56,4 +60,12 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings):
     },
     close: () => transport.close(),
   };
+}
+
+const ENCODED_WORD_LENGTH = 52;
+
+// Nodemailer leaves plain ASCII as it is, so a mail program would decode a typed "=?utf-8?…?=".
+function asHeaderText(text: string): string {
+  const line = text.replace(/\s*[\r\n]\s*/g, " ");
+  return line.includes("=?") ? encodeWord(line, "B", ENCODED_WORD_LENGTH) : line;
 }

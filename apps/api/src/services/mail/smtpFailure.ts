@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 export interface SmtpFailure {
-  /** The mail server's own words, where it gave any. */
   reason: string;
   isPermanent: boolean;
 }
@@ -20,8 +19,10 @@ const MAX_REASON_LENGTH = 500;
 export function readSmtpFailure(error: unknown): SmtpFailure {
   const { message, command, response, responseCode } = smtpErrorSchema.parse(error);
   const isAboutThisMail = command === "RCPT TO" || command === "DATA";
+  // Of any other failure the message also says which step it was: connecting, TLS or the login.
+  const reason = (isAboutThisMail && response) || message;
   return {
-    reason: (response ?? message).replace(/\p{Control}+/gu, " ").slice(0, MAX_REASON_LENGTH),
+    reason: reason.replace(/\p{Control}+/gu, " ").slice(0, MAX_REASON_LENGTH),
     isPermanent: isAboutThisMail && responseCode >= 500 && responseCode !== LOGIN_REQUIRED,
   };
 }

@@ -1,8 +1,7 @@
-import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Readable } from "node:stream";
 import { findFileOwner, MAX_FILE_BYTES, Refusal, t } from "@plumbmark/shared";
-import type { EntityRow, FileEntity, Photo, UploadFields } from "@plumbmark/shared";
+import type { EntityRow, FileEntity, UploadFields } from "@plumbmark/shared";
 import type { Dependencies } from "../../dependencies";
 import { queueConversion } from "../drawings/uploads";
 import { accessOf } from "../projects/membership";
@@ -13,17 +12,11 @@ import {
   type ProjectView,
 } from "../projects/transactions";
 import { fileAddress } from "./fileAddress";
-import { extensionByContent, SOUND_TYPES } from "./fileTypes";
-import { readPicture } from "./pictures";
+import { extensionByContent } from "./fileTypes";
 import { receiveBytes } from "./receiveBytes";
-import type { Storage } from "./storage";
+import { storeFile, type StoredFile } from "./storeFile";
 
 type FileRow = EntityRow<FileEntity>;
-
-interface StoredFile {
-  address: string;
-  photo?: Pick<Photo, "width" | "height" | "smallUrl">;
-}
 
 /** Stores the file of a row and gives its address. The project is locked only for the last step. */
 export async function receiveUpload(
@@ -34,14 +27,22 @@ export async function receiveUpload(
 ): Promise<string> {
   const { storage } = dependencies;
   // Asked first too, so that nothing is stored for someone who may not send it.
-  await readProject(dependencies, fields.projectId, (project) =>
+  const owner = await readProject(dependencies, fields.projectId, (project) =>
     needOwner(project, userId, fields),
   );
 
-  const file = await storage.withScratch((folder) => storeFile(storage, folder, fields, content));
+  const file = await storage.withScratch(async (folder) => {
+    const path = join(folder, "upload");
+    const digest = await receiveBytes(content, path, MAX_FILE_BYTES[fields.entity]);
+    const extension = await extensionByContent(path);
+    const address = fileAddress(fields, `${digest}.${extension}`);
+    checkMayReplace(owner, address);
+    return storeFile(storage, fields.entity, { path, extension, address });
+  });
 
   await writeProject(dependencies, fields.projectId, async (project) => {
     const subject = await needOwner(project, userId, fields);
+    checkMayReplace(subject, file.address);
     await attach(dependencies, project, subject, file);
   });
   return file.address;
@@ -64,31 +65,10 @@ async function needOwner(
   return owner;
 }
 
-async function storeFile(
-  storage: Storage,
-  folder: string,
-  fields: UploadFields,
-  content: Readable,
-): Promise<StoredFile> {
-  const path = join(folder, "upload");
-  const digest = await receiveBytes(content, path, MAX_FILE_BYTES[fields.entity]);
-  const extension = await extensionByContent(path);
-  const file: StoredFile = { address: fileAddress(fields, `${digest}.${extension}`) };
-
-  if (fields.entity === "voiceNote" && !SOUND_TYPES.has(extension)) {
-    throw new Refusal("unreadableFile", t("server.media.notSound"));
+function checkMayReplace({ row }: FileRow, address: string): void {
+  if ("remoteUrl" in row && row.remoteUrl !== null && row.remoteUrl !== address) {
+    throw new Refusal("conflict", t("server.media.cannotReplace"));
   }
-  if (fields.entity === "project") await readPicture(path, extension);
-  if (fields.entity === "photo") {
-    const { size, smallCopy } = await readPicture(path, extension);
-    const smallPath = join(folder, "small");
-    await writeFile(smallPath, smallCopy);
-    const smallUrl = await storage.keep(smallPath, fileAddress(fields, `${digest}-small.jpg`));
-    file.photo = { ...size, smallUrl };
-  }
-
-  await storage.keep(path, file.address);
-  return file;
 }
 
 async function attach(
@@ -98,10 +78,6 @@ async function attach(
   { address, photo }: StoredFile,
 ): Promise<void> {
   const { entity, row } = subject;
-  if ("remoteUrl" in row && row.remoteUrl !== null && row.remoteUrl !== address) {
-    throw new Refusal("conflict", t("server.media.cannotReplace"));
-  }
-
   if (entity === "drawing" || entity === "mapLayer") {
     await queueConversion(dependencies, project, subject, address);
   }
