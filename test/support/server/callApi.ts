@@ -14,7 +14,7 @@ export async function callApi(
 ): Promise<Answer> {
   const response = await fetch(url, request(body, headers));
   const bytes = Buffer.from(await response.arrayBuffer());
-  const isJson = response.headers.get("content-type")?.includes("json");
+  const isJson = response.headers.get("content-type")?.startsWith("application/json");
   return {
     status: response.status,
     headers: response.headers,

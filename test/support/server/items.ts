@@ -20,6 +20,11 @@ export function move(entityId: string, payload: MovePayload, entity: EntityName 
   return { id: randomUUID(), entity, entityId, op: "statusChange", payload };
 }
 
+/** The move of a task that has just been opened. */
+export function fix(taskId: string, note?: string): Item {
+  return move(taskId, { from: "open", to: "fixed", moveCount: 1, note });
+}
+
 export function remove(entity: EntityName, entityId: string): Item {
   return { id: randomUUID(), entity, entityId, op: "delete", payload: {} };
 }

@@ -33,6 +33,8 @@ export interface TestServer {
   waitForMail(to: string, subject?: string): Promise<ReceivedMail>;
   /** Waits until no mail or conversion is due or at work. A job that is put off doesn't count. */
   idle(): Promise<void>;
+  /** The mails that an action sends at once. */
+  mailsFrom(action: () => Promise<unknown>): Promise<ReceivedMail[]>;
   /** Makes the jobs that were put off due now, and waits for them. */
   skipDelays(): Promise<void>;
   stop(): Promise<void>;
@@ -82,6 +84,13 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
       waitFor(`a mail to ${to} about "${subject}"`, () =>
         sink.mails.find((mail) => mail.to === to && mail.subject.includes(subject)),
       ),
+    async mailsFrom(action) {
+      await idle();
+      const earlier = sink.mails.length;
+      await action();
+      await idle();
+      return sink.mails.slice(earlier);
+    },
     async skipDelays() {
       await idle();
       await sql("update pgboss.job set start_after = now() where name <> 'sweep'");
