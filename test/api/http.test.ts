@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test, vi } from "vitest";
-import { aSite } from "../support/server";
+import { aSite, create } from "../support/server";
 import { serverForThisFile } from "../support/server/suite";
 
 const server = await serverForThisFile({
@@ -98,10 +98,16 @@ describe("an error has a code and a message", () => {
   });
 });
 
-test("a pull is compressed", async () => {
-  const { headers } = await site.admin.call(`/sync/pull?projectId=${site.id}`);
+test("a large pull arrives whole, in gzip even where Brotli is accepted", async () => {
+  const texts = Array.from({ length: 500 }, () => create("standardText", { text: randomUUID() }));
+  await site.admin.save(...texts);
 
-  expect(headers.get("content-encoding")).toBe("gzip");
+  const { headers, body } = await server.call(`/sync/pull?projectId=${site.id}`, undefined, {
+    authorization: `Bearer ${site.admin.accessToken()}`,
+    "accept-encoding": "br, gzip",
+  });
+
+  expect([headers.get("content-encoding"), body.rows.standardText.length]).toEqual(["gzip", 500]);
 });
 
 test.each([

@@ -50,7 +50,7 @@ export async function buildApp(dependencies: Dependencies): Promise<Api> {
 
   await app.register(helmet);
   await app.register(cors, { origin: settings.CORS_ORIGINS, maxAge: 3600 });
-  await app.register(compress, { global: false, encodings: ["br", "gzip"] });
+  await app.register(compress, { global: false, encodings: ["gzip"] });
 
   await openApiRoutes(app);
   healthRoutes(app, dependencies);

@@ -1,9 +1,11 @@
-import { convertInChild, type Conversion, type ConversionJob } from "@plumbmark/convert";
+import { convertInChild } from "@plumbmark/convert";
 import { migrateDatabase, openDatabase, type Database } from "@plumbmark/db";
 import { createLog, type Log } from "./log";
 import { openJobs, type Jobs } from "./services/jobs/jobs";
 import { createSmtpMailer, type Mailer } from "./services/mail/mailer";
+import type { TaskPictures } from "./services/mail/pictures/taskPictures";
 import { openStorage, type Storage } from "./services/media/storage";
+import { createRecentResults, type RecentResults } from "./services/recentResults";
 import { createTurns, type Turns } from "./services/turns";
 import { SetupFault, type Settings } from "./settings";
 
@@ -14,8 +16,9 @@ export interface Dependencies {
   mailer: Mailer;
   storage: Storage;
   clock: () => Date;
-  convert: (job: ConversionJob, signal: AbortSignal) => Promise<Conversion>;
+  convert: typeof convertInChild;
   turns: Turns;
+  recentPictures: RecentResults<TaskPictures>;
   log: Log;
   settings: Settings;
 }
@@ -38,8 +41,9 @@ export async function openDependencies(settings: Settings): Promise<Dependencies
     mailer: createSmtpMailer(settings),
     storage,
     clock: () => new Date(),
-    convert: (job) => convertInChild(job),
+    convert: convertInChild,
     turns: createTurns(),
+    recentPictures: createRecentResults(),
     log,
     settings,
   };

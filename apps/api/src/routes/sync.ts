@@ -11,13 +11,13 @@ import { pull } from "../services/sync/pull";
 import { push } from "../services/sync/push";
 
 // These answers hold thousands of rows, each validated when it was stored and not again here.
-const largeAnswer = { compress: {}, serializerCompiler: () => JSON.stringify };
+const unchecked = { serializerCompiler: () => JSON.stringify };
 
 export function syncRoutes(app: Api, dependencies: Dependencies): void {
   app.post(
     "/sync/push",
     {
-      ...largeAnswer,
+      ...unchecked,
       bodyLimit: LIMITS.pushBytes,
       schema: { body: pushRequestSchema, response: { 200: pushResponseSchema } },
     },
@@ -27,7 +27,8 @@ export function syncRoutes(app: Api, dependencies: Dependencies): void {
   app.get(
     "/sync/pull",
     {
-      ...largeAnswer,
+      ...unchecked,
+      compress: {},
       schema: { querystring: pullQuerySchema, response: { 200: pullResponseSchema } },
     },
     ({ userId, query }) => pull(dependencies, userId, query),

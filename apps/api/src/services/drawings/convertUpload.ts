@@ -48,10 +48,7 @@ async function convertFile(
     outputDir,
     rvtToIfcCommand: settings.RVT_TO_IFC_COMMAND,
   };
-  const conversion = await convert(job, signal);
-  // A stopping server is no fault of the file's, so the job goes back in the queue.
-  signal.throwIfAborted();
-  return conversion;
+  return convert(job, { signal });
 }
 
 /**

@@ -6,7 +6,7 @@ import { changeMessage } from "./content/changeMessage";
 import { listMessage } from "./content/listMessage";
 import type { Message } from "./mailer";
 import { readNews } from "./news";
-import { drawPictures, findPictureSources, isStillUploading } from "./pictures/taskPictures";
+import { findPictureSources, isStillUploading, picturesOf } from "./pictures/taskPictures";
 
 const PHOTO_WAIT_MS = 45_000;
 
@@ -39,5 +39,5 @@ async function draftChanges(dependencies: Dependencies, mail: Mail): Promise<Dra
   const sources = await findPictureSources(dependencies, item.task);
   const mayWait = clock().getTime() - mail.queuedAt.getTime() < PHOTO_WAIT_MS;
   if (mayWait && isStillUploading(sources)) return "waitForPhotos";
-  return { message: changeMessage(news, item, await drawPictures(dependencies, sources)), changes };
+  return { message: changeMessage(news, item, await picturesOf(dependencies, sources)), changes };
 }

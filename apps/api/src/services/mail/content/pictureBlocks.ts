@@ -32,19 +32,16 @@ function photoGrid(photos: TaskPictures["photos"]): Block {
     return figure(`photo-${index + 1}.jpg`, jpeg, caption, HALF_WIDTH);
   });
 
-  const rows: Html[] = [];
-  for (let index = 0; index < figures.length; index += 2) {
-    rows.push(
-      html`<tr valign="top">
-        <td style="padding:0 6px 0 0">${figures[index]?.html}</td>
-        <td style="padding:0 0 0 6px">${figures[index + 1]?.html}</td>
-      </tr>`,
-    );
-  }
+  // Two columns and no rows, so an upright photo leaves no gap beside it.
+  const column = (side: number): Html[] =>
+    figures.filter((_, index) => index % 2 === side).map((shown) => shown.html);
   return {
     text: t("mail.change.photosAttached", { count: photos.length }),
     html: html`<table role="presentation" width="100%" cellspacing="0" style="table-layout:fixed">
-      ${rows}
+      <tr valign="top">
+        <td style="padding:0 6px 0 0">${column(0)}</td>
+        <td style="padding:0 0 0 6px">${column(1)}</td>
+      </tr>
     </table>`,
     pictures: figures.map(({ picture }) => picture),
   };

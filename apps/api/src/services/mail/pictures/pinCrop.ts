@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
-import { cropAroundPin, PALETTE, pinSvg } from "@plumbmark/shared";
+import { cropAroundPin, PALETTE, pinSvg, sheetSizeOf } from "@plumbmark/shared";
 import type { DrawingVersion, Point, TaskStatus } from "@plumbmark/shared";
 import { unzipSync } from "fflate";
 import type { Storage } from "../../media/storage";
@@ -11,14 +11,15 @@ const PIN_SCALE = 2;
 /** The part of a sheet around a pin, as a JPEG. Null while the sheet has no tiles. */
 export async function drawPinCrop(
   storage: Storage,
-  { tilesUrl, width, height }: DrawingVersion,
+  version: DrawingVersion,
   pin: Point,
   status: TaskStatus,
 ): Promise<Buffer | null> {
-  if (tilesUrl === null || width === null || height === null) return null;
+  const sheet = sheetSizeOf(version);
+  if (sheet === null || version.tilesUrl === null) return null;
 
-  const crop = cropAroundPin({ width, height }, pin, FRAME);
-  const files = unzipSync(await readFile(storage.pathOf(tilesUrl)), {
+  const crop = cropAroundPin(sheet, pin, FRAME);
+  const files = unzipSync(await readFile(storage.pathOf(version.tilesUrl)), {
     filter: ({ name }) => crop.tiles.some((tile) => tile.path === name),
   });
 

@@ -35,8 +35,18 @@ export function isStillUploading({ photos }: PictureSources): boolean {
   return photos.slice(0, MAX_PHOTOS).some((photo) => photo.smallUrl === null);
 }
 
+/** All the recipients of a change get the same pictures, so they are drawn once. */
+export function picturesOf(
+  dependencies: Dependencies,
+  sources: PictureSources,
+): Promise<TaskPictures> {
+  return dependencies.recentPictures(JSON.stringify(sources), () =>
+    drawPictures(dependencies, sources),
+  );
+}
+
 /** A picture that can't be made is left out, and the mail goes without it. */
-export async function drawPictures(
+async function drawPictures(
   { storage, log }: Dependencies,
   { task, drawing, photos }: PictureSources,
 ): Promise<TaskPictures> {
