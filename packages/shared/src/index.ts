@@ -6,6 +6,7 @@ export * from "./dates";
 export * from "./drawings";
 export * from "./entities";
 export * from "./limits";
+export * from "./mail";
 export * from "./maps";
 export * from "./markup";
 export * from "./sync";

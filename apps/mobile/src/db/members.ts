@@ -11,3 +11,12 @@ export async function findOwnMember(
   const [member] = await listRows(db, projectId, "member", eq(shownField("userId"), userId));
   return member ?? null;
 }
+
+export async function listCompanyMembers(
+  db: Db,
+  projectId: string,
+  companyId: string,
+): Promise<Member[]> {
+  const members = await listRows(db, projectId, "member", eq(shownField("companyId"), companyId));
+  return members.sort((a, b) => a.name.localeCompare(b.name));
+}

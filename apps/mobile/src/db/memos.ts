@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, like } from "drizzle-orm";
 import type { z } from "zod";
 import type { Db } from "./database";
 import { memos } from "./schema";
@@ -26,4 +26,13 @@ export async function writeMemo<Value>(
       .insert(memos)
       .values({ key, value })
       .onConflictDoUpdate({ target: memos.key, set: { value } });
+}
+
+/** Every memo whose key starts with this one's. */
+export async function listMemos<Value>(db: Db, { key, schema }: Memo<Value>): Promise<Value[]> {
+  const found = await db
+    .select()
+    .from(memos)
+    .where(like(memos.key, `${key}%`));
+  return found.map(({ value }) => schema.parse(value));
 }

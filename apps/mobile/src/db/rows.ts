@@ -85,3 +85,12 @@ export function rowSource(db: Db, projectId: string): RowSource {
     },
   };
 }
+
+/** The names of members, companies, areas and drawings, by id. */
+export async function findNames(db: Db, ids: string[]): Promise<Map<string, string>> {
+  const found = await db
+    .select({ id: rows.id, name: shownField("name").mapWith(String) })
+    .from(rows)
+    .where(isIn(rows.id, ids));
+  return new Map(found.map(({ id, name }) => [id, name]));
+}

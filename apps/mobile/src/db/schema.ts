@@ -59,7 +59,8 @@ export const taskIndex = sqliteTable(
   },
   (table) => [
     index("taskIndex_area").on(table.projectId, table.areaId, table.number),
-    index("taskIndex_drawing").on(table.drawingId),
+    index("taskIndex_drawing").on(table.drawingId, table.createdBy, table.createdAt),
+    index("taskIndex_standardText").on(table.standardTextId, table.createdAt),
   ],
 );
 

@@ -1,2 +1,4 @@
+export * from "./coordinates";
+export * from "./georef";
 export * from "./pin";
 export * from "./tiles";

@@ -71,3 +71,8 @@ export function cropAroundPin(sheet: Size, pin: Point, frame: Size): PinCrop {
     })),
   };
 }
+
+/** A version's size in pixels. Null for a model, and for a sheet that has no tiles yet. */
+export function sheetSizeOf({ width, height, tilesUrl }: DrawingVersion): Size | null {
+  return width === null || height === null || tilesUrl === null ? null : { width, height };
+}

@@ -85,7 +85,8 @@ CREATE TABLE `taskIndex` (
 );
 --> statement-breakpoint
 CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`);--> statement-breakpoint
-CREATE INDEX `taskIndex_drawing` ON `taskIndex` (`drawingId`);--> statement-breakpoint
+CREATE INDEX `taskIndex_drawing` ON `taskIndex` (`drawingId`,`createdBy`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `taskIndex_standardText` ON `taskIndex` (`standardTextId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`projectId` text NOT NULL,

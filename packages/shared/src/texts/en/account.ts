@@ -1,3 +1,46 @@
 export const account = {
+  tagline: "Site supervision, snagging and inspection",
+  signIn: "Sign in",
   expired: "Your session has ended. Sign in again; your unsent work is kept.",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  invited: {
+    title: "Invited to a project?",
+    hint: "Open the link in your invitation email, or paste it here.",
+  },
+  link: {
+    title: "Paste a link",
+    text: "Paste the link from your invitation or password email.",
+    label: "Link",
+    continue: "Continue",
+    unreadable: "This isn't a Plumbmark link. Copy the whole address from the email.",
+  },
+  invitation: {
+    title: "Invitation",
+    toProject: "You are invited to {{project}} as {{role}}.",
+    toServer: "You are invited to set up projects in Plumbmark.",
+    newAccount: "Choose a name and a password for {{email}}.",
+    existingAccount: "Type the password of your account, {{email}}.",
+    yourName: "Your name",
+    accept: "Accept invitation",
+  },
+  forgot: {
+    link: "Forgot password?",
+    title: "Forgot password",
+    text: "We will email you a link for choosing a new password.",
+    send: "Send link",
+    sent: "If {{email}} has an account, a link is on its way. Open it on this phone.",
+  },
+  reset: {
+    title: "New password",
+    text: "Choosing a new password signs you out on your other devices.",
+    save: "Save and sign in",
+    askAgain: "Ask for a new link",
+  },
+  signOut: {
+    label: "Sign out",
+    title: "Sign out?",
+    text: "You need a connection to sign in again.",
+    unsent: "Not sent yet: {{work}}. It stays on this phone, and is sent when you sign in again.",
+  },
 };

@@ -1,1 +1,52 @@
-export const history = {};
+export const history = {
+  title: "History",
+  actorFor: "{{actor}} for {{onBehalfOf}}",
+  unsent: "Not sent yet",
+  quoted: "“{{text}}”",
+  nothing: "nothing",
+  it: { create: "created it", update: "edited it", delete: "deleted it", restore: "restored it" },
+  photo: {
+    create: "added a photo",
+    update: "marked up a photo",
+    delete: "deleted a photo",
+    restore: "restored a photo",
+  },
+  comment: {
+    create: "commented",
+    update: "edited a comment",
+    delete: "deleted a comment",
+    restore: "restored a comment",
+  },
+  voiceNote: {
+    create: "added a voice note",
+    update: "edited a voice note",
+    delete: "deleted a voice note",
+    restore: "restored a voice note",
+  },
+  moved: {
+    open: "opened it",
+    reopened: "reopened it",
+    fixed: "marked it fixed",
+    closed: "closed it",
+    rejected: "rejected the fix",
+    done: "finished it",
+    submitted: "submitted it",
+  },
+  lostMove: "tried to set it to {{to}}, but it had moved on and stayed {{status}}",
+  repeatedMove: "also set it to {{to}}",
+  changed: {
+    plain: "{{field}} changed from {{from}} to {{to}}.",
+    won: "{{field}} changed to {{to}}, replacing {{from}}, which someone had entered meanwhile.",
+    lost: "{{field}} was not changed to {{to}}: a later edit, {{from}}, stands.",
+  },
+  changedUnseen: {
+    plain: "{{field}} changed.",
+    won: "{{field}} changed, replacing what someone had entered meanwhile.",
+    lost: "{{field}} not changed: a later edit stands.",
+  },
+  mail: {
+    sent: "Mailed {{names}}",
+    waiting: "Mail waiting for {{names}}",
+    failed: "Mail failed for {{names}}",
+  },
+};

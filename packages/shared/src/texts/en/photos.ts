@@ -1,1 +1,19 @@
-export const photos = {};
+export const photos = {
+  camera: "Camera",
+  gallery: "Gallery",
+  cameraDenied: "The camera is off for Plumbmark",
+  cameraDeniedText: "Allow the camera in Settings, or use a photo that is already on this phone.",
+  pickFromGallery: "Pick from the gallery",
+  numbered: "Photo {{number}}",
+  remove: "Remove photo",
+  removeTitle: "Remove this photo?",
+  removeText: "It hasn't been saved, so it can't be restored.",
+  markUp: "Mark up",
+  markUpTitle: "Mark up photo",
+  canvas: "Photo to draw on",
+  tool: { pen: "Pen", arrow: "Arrow", circle: "Circle", text: "Text" },
+  undo: "Undo",
+  addText: "Add text",
+  textOnPhoto: "Text on the photo",
+  tooMuchMarkup: "This is more markup than a photo can hold. Undo some of it.",
+};

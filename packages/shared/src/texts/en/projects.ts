@@ -1,1 +1,27 @@
-export const projects = {};
+export const projects = {
+  title: "Projects",
+  empty: "No projects yet — create one or ask for an invitation.",
+  new: "New project",
+  create: "Create project",
+  name: "Project name",
+  yourCompany: "Your company",
+  timeZoneHint: "Due dates and substitutions follow the site's time zone.",
+  archived: "Archived",
+  readOnly: "Read-only",
+  archivedStrip: "This project is archived and read-only.",
+  standingIn: "Standing in for {{name}} until {{day}}",
+  switch: "{{name}}, switch project",
+  synced: "Synced {{when}}",
+  notDownloaded: "Not downloaded yet",
+  downloading: "Downloading the project, so that it works without signal…",
+  needsSignal: "This project isn't on your phone yet. It downloads as soon as the server answers.",
+  noAccess: "You don't have access to this project. Ask its admin for an invitation.",
+  all: "All projects",
+  tabs: {
+    drawings: "Drawings",
+    tasks: "Tasks",
+    checklists: "Checklists",
+    walks: "Site walk",
+    more: "More",
+  },
+};

@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from "../../../../../src/screens/tasks/list/TaskListScreen";

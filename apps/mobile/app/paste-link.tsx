@@ -1,0 +1,1 @@
+export { PasteLinkScreen as default } from "../src/screens/account/PasteLinkScreen";

@@ -1,0 +1,65 @@
+import { accessOn, dayIn, findStanding, openLedger } from "@plumbmark/shared";
+import type { Access, Area, CalendarDay, Company, Project, Standing } from "@plumbmark/shared";
+import { z } from "zod";
+import type { Db } from "./database";
+import { findOwnMember } from "./members";
+import type { Memo } from "./memos";
+import { getPull, reckonServerTime } from "./pulls";
+import { getRow, listRows, rowSource } from "./rows";
+
+export const lastProjectMemo: Memo<string> = { key: "lastProject", schema: z.string() };
+
+/** Who is looking, at which project, on which day: what every query for tasks is scoped by. */
+export interface Viewpoint {
+  project: Project;
+  access: Access;
+  today: CalendarDay;
+}
+
+export interface Membership {
+  project: Project;
+  standing: Standing;
+}
+
+/** Null until the first download is whole, and once the person has left the project. */
+export async function findMembership(
+  db: Db,
+  projectId: string,
+  userId: string,
+): Promise<Membership | null> {
+  const pull = await getPull(db, projectId);
+  const project = await getRow(db, "project", projectId);
+  const member = await findOwnMember(db, projectId, userId);
+  if (!pull?.completedAt || !project || !member?.active) return null;
+  const ledger = openLedger(projectId, rowSource(db, projectId));
+  return { project, standing: await findStanding(ledger, member.id) };
+}
+
+export async function findToday(db: Db, project: Project, phoneTime: Date): Promise<CalendarDay> {
+  return dayIn(project.timeZone, reckonServerTime(await getPull(db, project.id), phoneTime));
+}
+
+export function viewpointOf({ project, standing }: Membership, today: CalendarDay): Viewpoint {
+  return { project, today, access: accessOn(today, standing) };
+}
+
+/** The few rows that nearly every screen needs. */
+export interface ProjectBasics extends Membership {
+  areas: Area[];
+  companies: Company[];
+}
+
+export async function findProjectBasics(
+  db: Db,
+  projectId: string,
+  userId: string,
+): Promise<ProjectBasics | null> {
+  const membership = await findMembership(db, projectId, userId);
+  if (!membership) return null;
+  const companies = await listRows(db, projectId, "company");
+  return {
+    ...membership,
+    areas: await listRows(db, projectId, "area"),
+    companies: companies.sort((a, b) => a.name.localeCompare(b.name)),
+  };
+}

@@ -1,0 +1,101 @@
+import type { Point, Task, TaskStatus } from "@plumbmark/shared";
+import { and, count, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import type { Db } from "./database";
+import { getRow, getRows } from "./rows";
+import { taskIndex } from "./schema";
+import { passesFilter, type TaskFilter, type TaskScope } from "./taskFilter";
+
+const NO_LIMIT = -1;
+
+/** In the order of the area tree, then by number. Drafts without an area come first. */
+export async function listTaskIds(
+  db: Db,
+  scope: TaskScope,
+  filter: TaskFilter,
+  limit = NO_LIMIT,
+): Promise<string[]> {
+  const areaIds = JSON.stringify([null, ...scope.areaTree.keys()]);
+  // Going area by area lets SQLite stop at the limit instead of sorting the whole project.
+  const found = await db.values<[string]>(sql`
+    SELECT ${taskIndex.id} FROM json_each(${areaIds}) AS area
+    CROSS JOIN ${taskIndex} INDEXED BY taskIndex_area ON ${taskIndex.areaId} IS area.value
+    WHERE ${passesFilter(scope, filter)}
+    ORDER BY area.rowid, ${taskIndex.number}, ${taskIndex.key} LIMIT ${limit}`);
+  return found.map(([id]) => id);
+}
+
+/** In the order of the ids. */
+export async function getTasks(db: Db, ids: string[]): Promise<Task[]> {
+  const byId = new Map((await getRows(db, "task", ids)).map((task) => [task.id, task]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** A pin's place is in fractions of its sheet. */
+export interface TaskPin extends Point {
+  id: string;
+  number: number | null;
+  status: TaskStatus;
+}
+
+export async function listPins(
+  db: Db,
+  scope: TaskScope,
+  filter: TaskFilter,
+  drawingId: string,
+): Promise<TaskPin[]> {
+  // Thousands of rows cross to JavaScript far faster as one JSON text.
+  const pins: SQL<TaskPin[]> = sql`json_group_array(json_object(
+    'id', id, 'number', number, 'status', status, 'x', pinX, 'y', pinY))`.mapWith(JSON.parse);
+  const [found] = await db
+    .select({ pins })
+    .from(taskIndex)
+    .where(
+      and(
+        eq(taskIndex.drawingId, drawingId),
+        isNotNull(taskIndex.pinX),
+        passesFilter(scope, filter),
+      ),
+    );
+  return found?.pins ?? [];
+}
+
+async function findLatest(db: Db, condition: SQL | undefined): Promise<Task | null> {
+  const [latest] = await db
+    .select({ id: taskIndex.id })
+    .from(taskIndex)
+    .where(condition)
+    .orderBy(desc(taskIndex.createdAt), desc(taskIndex.key))
+    .limit(1);
+  return latest ? getRow(db, "task", latest.id) : null;
+}
+
+/** The task that a member last recorded on a drawing, or with null, off the drawings. */
+export function findLastRecorded(
+  db: Db,
+  memberId: string,
+  drawingId: string | null,
+): Promise<Task | null> {
+  return findLatest(
+    db,
+    and(sql`${taskIndex.drawingId} IS ${drawingId}`, eq(taskIndex.createdBy, memberId)),
+  );
+}
+
+export function findLastAssignedWith(db: Db, standardTextId: string): Promise<Task | null> {
+  return findLatest(
+    db,
+    and(eq(taskIndex.standardTextId, standardTextId), isNotNull(taskIndex.responsibleCompanyId)),
+  );
+}
+
+/** Standard texts' ids, the most used first. */
+export async function listMostUsedTexts(db: Db, projectId: string): Promise<string[]> {
+  const { standardTextId } = taskIndex;
+  const used = await db
+    .select({ standardTextId })
+    .from(taskIndex)
+    .where(eq(taskIndex.projectId, projectId))
+    .groupBy(standardTextId)
+    .orderBy(desc(count()));
+  return used.flatMap((row) => row.standardTextId ?? []);
+}

@@ -1,0 +1,50 @@
+import type { Point, Size } from "@plumbmark/shared";
+import type { Outlook } from "../../../components/zoom/camera";
+import type { TaskPin } from "../../../db/tasks";
+
+/** On the screen, no two markers stand closer than this. */
+const LEAST_DISTANCE = 32;
+
+/** One pin, or several that are too close to tap apart. It stands where the first of them does. */
+export interface Cluster extends Point {
+  pins: [TaskPin, ...TaskPin[]];
+}
+
+/** The markers for what is in view, in sheet pixels. Their number is bounded by the view's area. */
+export function clusterPins(pins: TaskPin[], sheet: Size, outlook: Outlook): Cluster[] {
+  const reach = LEAST_DISTANCE / outlook.scale;
+  const clusters: Cluster[] = [];
+  // A cluster is listed in its own grid cell and the eight around it, so a pin looks in just one.
+  const nearCell = new Map<number, Cluster[]>();
+  const columns = Math.ceil(sheet.width / reach) + 3;
+  const neighbours = [-columns, 0, columns].flatMap((row) => [row - 1, row, row + 1]);
+
+  for (const pin of pins) {
+    const x = pin.x * sheet.width;
+    const y = pin.y * sheet.height;
+    if (!isInside(outlook, x, y)) continue;
+
+    const cell = Math.floor(y / reach) * columns + Math.floor(x / reach);
+    const near = nearCell
+      .get(cell)
+      ?.find((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < reach);
+    if (near) {
+      near.pins.push(pin);
+      continue;
+    }
+    const cluster: Cluster = { x, y, pins: [pin] };
+    clusters.push(cluster);
+    for (const step of neighbours)
+      nearCell.set(cell + step, [...(nearCell.get(cell + step) ?? []), cluster]);
+  }
+  return clusters;
+}
+
+function isInside(outlook: Outlook, x: number, y: number): boolean {
+  return (
+    x >= outlook.x &&
+    x <= outlook.x + outlook.width &&
+    y >= outlook.y &&
+    y <= outlook.y + outlook.height
+  );
+}

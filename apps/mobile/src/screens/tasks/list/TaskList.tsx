@@ -1,0 +1,104 @@
+import { formatAreaPath, type Area } from "@plumbmark/shared";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/Button";
+import { toggled } from "../../../components/Chip";
+import { EmptyState, Loading } from "../../../components/EmptyState";
+import { SectionHeading } from "../../../components/SectionHeading";
+import { TaskRow } from "../../../components/tasks/TaskRow";
+import { isFiltering, type TaskFilter } from "../../../db/taskFilter";
+import { useTaskCounts, useTaskQuery } from "../../../hooks/useTaskQuery";
+import { useProject } from "../../../providers/ProjectProvider";
+import { colours } from "../../../theme";
+import { listEntries, type ListEntry } from "./listEntries";
+
+const FIRST_PAGE = 40;
+
+interface TaskListProps {
+  filter: TaskFilter;
+  /** Null unless tasks are being selected. */
+  selection: string[] | null;
+  onSelect: (ids: string[]) => void;
+  onClearFilter: () => void;
+}
+
+export function TaskList({ filter, selection, onSelect, onClearFilter }: TaskListProps): ReactNode {
+  const { t } = useTranslation();
+  const { home } = useProject();
+  const list = useRef<FlashListRef<ListEntry>>(null);
+  const filterKey = JSON.stringify(filter);
+  const [scrolled, setScrolled] = useState({ filterKey, limit: FIRST_PAGE });
+  const limit = scrolled.filterKey === filterKey ? scrolled.limit : FIRST_PAGE;
+  const entries = useTaskQuery(["taskList", filter, limit], (db, scope) =>
+    listEntries(db, scope, filter, limit),
+  );
+  const counts = useTaskCounts(filter);
+
+  useEffect(() => list.current?.scrollToTop(), [filterKey]);
+
+  function heading(path: Area[]): ReactNode {
+    const count = counts?.within[path.at(-1)?.id ?? ""]?.total;
+    return (
+      <SectionHeading
+        title={formatAreaPath(path) || t("tasks.noArea")}
+        note={count ? t("tasks.count", { count }) : undefined}
+      />
+    );
+  }
+
+  function row({ task, photo }: ListEntry): ReactNode {
+    if (!selection) {
+      return (
+        <TaskRow
+          task={task}
+          photo={photo}
+          onPress={() => router.push(`${home}/tasks/${task.id}`)}
+          onLongPress={() => onSelect([task.id])}
+        />
+      );
+    }
+    const isSelected = selection.includes(task.id);
+    const Box = isSelected ? SquareCheck : Square;
+    return (
+      <TaskRow
+        task={task}
+        leading={<Box color={colours.primary} />}
+        isSelected={isSelected}
+        onPress={() => onSelect(toggled(selection, task.id))}
+      />
+    );
+  }
+
+  if (!entries) return <Loading />;
+  if (entries.length === 0) {
+    return (
+      <EmptyState icon={MapPin} text={t("tasks.empty")}>
+        {isFiltering(filter) && (
+          <Button label={t("tasks.filter.clear")} look="secondary" onPress={onClearFilter} />
+        )}
+      </EmptyState>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={entries}
+      keyExtractor={({ task }) => task.id}
+      renderItem={({ item }) => (
+        <>
+          {item.heading && heading(item.heading)}
+          {row(item)}
+        </>
+      )}
+      onEndReached={() => entries.length === limit && setScrolled({ filterKey, limit: limit * 2 })}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
