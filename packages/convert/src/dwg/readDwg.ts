@@ -1,5 +1,11 @@
 import { readFile } from "node:fs/promises";
-import { type CadDocument, DwgReader, ObjectType } from "@node-projects/acad-ts";
+import {
+  type CadDocument,
+  type DwgFileHeader,
+  DwgFileHeaderAC15,
+  DwgReader,
+  ObjectType,
+} from "@node-projects/acad-ts";
 import { t } from "@plumbmark/shared/texts";
 import { UnusableFile } from "../conversion";
 
@@ -28,21 +34,30 @@ export async function readDwg(path: string): Promise<DwgFile> {
   }
 
   let reportedSkips = 0;
-  const document = parse(bytes, (message) => {
+  const document = parse(bytes, isModern, (message) => {
     if (reportsSkippedEntity(message)) reportedSkips++;
   });
   return { document, unreadable: isModern ? countMissingEntities(document) : reportedSkips };
 }
 
-function parse(bytes: Buffer, onNotice: (message: string) => void): CadDocument {
+function parse(bytes: Buffer, isModern: boolean, onNotice: (message: string) => void): CadDocument {
   const reader = new DwgReader(new Uint8Array(bytes).buffer, (_, notice) =>
     onNotice(notice.message),
   );
   reader.configuration.keepUnknownEntities = true;
   try {
+    if (!isModern) assertWhole(reader.readFileHeader(), bytes.length);
     return reader.read();
   } catch (cause) {
     throw new UnusableFile(t("conversion.dwg.damaged"), { cause });
+  }
+}
+
+/** In a file from before 2004 that is cut off, the reader would look for the rest for ever. */
+function assertWhole(header: DwgFileHeader, length: number): void {
+  const sections = header instanceof DwgFileHeaderAC15 ? [...header.records.values()] : [];
+  if (sections.some(({ seeker, size }) => seeker + size > length)) {
+    throw new Error("A section reaches past the end of the file.");
   }
 }
 

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import type { WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { FONT_STYLES, fontPath } from "../sheets/font";
 
+const ANSI_CHARSET = 0;
 const SYMBOL_CHARSET = 2;
 const BOLD_WEIGHT = 600;
 const BUILT_IN_FACES = /^(Courier|Times-|Symbol|ZapfDingbats)/;
@@ -47,14 +48,14 @@ export function offerSubstituteFont(engine: WrappedPdfiumModule): void {
   // The members of FPDF_SYSFONTINFO, in their order in fpdf_sysfontinfo.h.
   const members = Object.values({
     version: 1,
-    release: 0,
-    enumFonts: 0,
+    release: pdfium.addFunction(() => undefined, "vi"),
+    enumFonts: pdfium.addFunction(() => undefined, "vii"),
     mapFont: pdfium.addFunction(mapFont, "iiiiiii"),
-    getFont: 0,
+    getFont: pdfium.addFunction(() => 0, "iii"),
     getFontData: pdfium.addFunction(getFontData, "iiiiii"),
-    getFaceName: 0,
-    getFontCharset: 0,
-    deleteFont: 0,
+    getFaceName: pdfium.addFunction(() => 0, "iiiii"),
+    getFontCharset: pdfium.addFunction(() => ANSI_CHARSET, "iii"),
+    deleteFont: pdfium.addFunction(() => undefined, "vii"),
   });
   const fontInfo = pdfium.wasmExports.malloc(members.length * Int32Array.BYTES_PER_ELEMENT);
   pdfium.HEAP32.set(members, fontInfo / Int32Array.BYTES_PER_ELEMENT);
