@@ -12,6 +12,9 @@ import type { Dependencies } from "../../dependencies";
 
 const { projectCounter } = tables;
 
+// A pull's page is a range of change numbers. Large rows use up more of them, to keep pages small.
+const BYTES_PER_CHANGE = 2048;
+
 /** One project, as one transaction sees it. */
 export interface ProjectView {
   projectId: string;
@@ -51,8 +54,8 @@ export function writeProject<Result>(
 
     async function save(rows: EntityRow[]): Promise<EntityRow[]> {
       const stamped = stampRows(rows, counters.lastChangeNumber);
-      counters.lastChangeNumber += stamped.length;
-      await storeRows(tx, stamped);
+      const size = await storeRows(tx, stamped);
+      counters.lastChangeNumber += Math.max(stamped.length, Math.ceil(size / BYTES_PER_CHANGE));
       stamped.forEach(view.ledger.remember);
       return stamped;
     }
