@@ -45,15 +45,16 @@ export function offerSubstituteFont(engine: WrappedPdfiumModule): void {
     return font.bytes.length;
   }
 
-  // The members of FPDF_SYSFONTINFO, in their order in fpdf_sysfontinfo.h.
+  // The members of FPDF_SYSFONTINFO, in their order in fpdf_sysfontinfo.h. A signature has a
+  // letter for the result and one for each argument, also for those that we ignore.
   const members = Object.values({
     version: 1,
-    release: pdfium.addFunction(() => undefined, "vi"),
-    enumFonts: pdfium.addFunction(() => undefined, "vii"),
-    mapFont: pdfium.addFunction(mapFont, "iiiiiii"),
-    getFont: pdfium.addFunction(() => 0, "iii"),
+    release: 0,
+    enumFonts: 0,
+    mapFont: pdfium.addFunction(mapFont, "iiiiiiii"),
+    getFont: 0,
     getFontData: pdfium.addFunction(getFontData, "iiiiii"),
-    getFaceName: pdfium.addFunction(() => 0, "iiiii"),
+    getFaceName: 0,
     getFontCharset: pdfium.addFunction(() => ANSI_CHARSET, "iii"),
     deleteFont: pdfium.addFunction(() => undefined, "vii"),
   });
