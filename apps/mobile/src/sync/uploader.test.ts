@@ -165,7 +165,7 @@ test("the bytes of a photo whose row was refused stay on the phone", async () =>
 });
 
 test("two versions of a drawing arrive in the order they were picked, though the first failed once", async () => {
-  const { backend, phone, pickVersion } = await withDrawing();
+  const { backend, pickVersion } = await withDrawing();
   backend.setMode("500", "POST /media");
   await pickVersion(1);
   backend.setMode("normal");

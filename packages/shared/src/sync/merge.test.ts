@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { aChecklist, aDailyLog, anId, aTask } from "../../../../test/support/builders";
+import { aChecklist, aDailyLog, anId, aSiteWalk, aTask } from "../../../../test/support/builders";
 import { mergeEdit } from "./merge";
 
 const MONDAY = "2027-03-01T09:00:00.000Z";
@@ -102,4 +102,17 @@ test("two counts of one company's workforce conflict", () => {
   const edit = { from: { workforce: [] }, to: { workforce: [{ companyId, count: 6 }] } };
 
   expect(mergeEdit(log, edit, MONDAY).values).toEqual({ workforce: [{ companyId, count: 6 }] });
+});
+
+test.each([
+  ["grows", [1, 2, 3], { from: [], to: [3] }],
+  ["is replaced from its second point", [1, 7], { from: [2], to: [7] }],
+])("when a track %s, history leaves out the points before that", (_name, saved, kept) => {
+  const trackAt = (lats: number[]) => lats.map((lat) => ({ lat, lng: 10, t: MONDAY, accuracy: 5 }));
+  const walk = aSiteWalk({ track: trackAt([1, 2]) });
+  const edit = { from: { track: walk.track }, to: { track: trackAt(saved) } };
+
+  const { diff } = mergeEdit(walk, edit, MONDAY);
+
+  expect(diff).toEqual({ track: { from: trackAt(kept.from), to: trackAt(kept.to) } });
 });

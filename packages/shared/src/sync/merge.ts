@@ -31,7 +31,7 @@ export function mergeEdit(row: SyncedRow & Values, edit: Edit, editedAt: string)
     if (isLater) editTimes[unit] = editedAt;
 
     for (const path of paths.filter((path) => !dequal(current.get(path), to.get(path)))) {
-      const change: ValueChange = { from: current.get(path) ?? null, to: to.get(path) ?? null };
+      const change = valueChange(path, current.get(path) ?? null, to.get(path) ?? null);
       if (isContested) change.conflict = isLater ? "won" : "lost";
       if (change.conflict !== "lost") current.set(path, to.get(path));
       diff[path] = change;
@@ -43,6 +43,15 @@ export function mergeEdit(row: SyncedRow & Values, edit: Edit, editedAt: string)
     isKeyed(field) ? joinKeys(field, current) : current.get(field),
   ]);
   return { values: Object.fromEntries(values), editTimes, diff };
+}
+
+// A walk's track grows with every recording. Every phone downloads history, so the points that
+// both values start with are left out of it.
+function valueChange(path: string, from: unknown, to: unknown): ValueChange {
+  if (path !== "track" || !Array.isArray(from) || !Array.isArray(to)) return { from, to };
+  const firstDifference = from.findIndex((point, index) => !dequal(point, to[index]));
+  const shared = firstDifference === -1 ? from.length : firstDifference;
+  return { from: from.slice(shared), to: to.slice(shared) };
 }
 
 /** The paths that an edit touches, by the unit that they win or lose in. */
