@@ -1,1 +1,3 @@
+export * from "./addresses";
 export * from "./html";
+export * from "./lines";

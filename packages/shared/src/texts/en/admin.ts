@@ -1,1 +1,6 @@
-export const admin = {};
+export const admin = {
+  file: {
+    empty: "“{{name}}” is empty.",
+    tooLarge: "“{{name}}” is larger than {{megabytes}} MB.",
+  },
+} as const;
