@@ -8,11 +8,12 @@ import { EmptyState } from "../../components/EmptyState";
 import { Header, HeaderTitle } from "../../components/Header";
 import { Screen, ScreenFrame } from "../../components/Screen";
 import { useDevice } from "../../providers/DeviceContext";
+import { rootCause } from "../../services/diskFull";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { crashReporter } = useDevice();
-  useEffect(() => crashReporter.report(error), [crashReporter, error]);
+  useEffect(() => crashReporter.report(rootCause(error)), [crashReporter, error]);
 
   function startOver(): void {
     router.replace("/projects");

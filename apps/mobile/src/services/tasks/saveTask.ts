@@ -1,5 +1,7 @@
 import { parseOrRefuse, taskFields, updatePayload, type Task } from "@plumbmark/shared";
 import { writeMemo } from "../../db/memos";
+import { getRow } from "../../db/rows";
+import type { Editor } from "../../sync/editor";
 import { resendRefused } from "../../sync/refusedWork";
 import type { Account } from "../account";
 import { attachTray, changeTray } from "../photos/tray";
@@ -28,11 +30,22 @@ export async function saveTaskForm(
       ? editor.update("task", opened, fields)
       : editor.create("task", fields, taskId));
     await attachTray(editor, taskId, { parentType: "task", parentId: taskId });
+    if (!form.opened) await linkToChecklist(editor, task);
     await writeMemo(editor.tx, taskFormMemo(projectId, taskId), null);
     return task.status === "draft" && missingToOpen(task).length === 0
       ? editor.move("task", task, "open")
       : task;
   });
+}
+
+/** The answer that raised a task points back to it. */
+async function linkToChecklist(editor: Editor, task: Task): Promise<void> {
+  const checklist = task.checklistId && (await getRow(editor.tx, "checklist", task.checklistId));
+  if (!checklist) return;
+  const answers = checklist.answers.map((answer) =>
+    answer.itemId === task.checklistItemId ? { ...answer, taskId: task.id } : answer,
+  );
+  await editor.update("checklist", checklist, { answers });
 }
 
 export function missingToOpen(

@@ -8,12 +8,15 @@ import { editor } from "./editor";
 import { general } from "./general";
 import { history } from "./history";
 import { mail } from "./mail";
+import { mapView } from "./mapView";
 import { maps } from "./maps";
+import { modelView } from "./modelView";
 import { models } from "./models";
 import { more } from "./more";
 import { photos } from "./photos";
 import { projects } from "./projects";
 import { reports } from "./reports";
+import { reviews } from "./reviews";
 import { rules } from "./rules";
 import { server } from "./server";
 import { siteWalks } from "./siteWalks";
@@ -33,12 +36,15 @@ export const en = {
   general,
   history,
   mail,
+  mapView,
   maps,
+  modelView,
   models,
   more,
   photos,
   projects,
   reports,
+  reviews,
   rules,
   server,
   siteWalks,

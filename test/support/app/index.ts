@@ -1,0 +1,4 @@
+export * from "./actions";
+export * from "./openApp";
+export * from "./realServer";
+export * from "./sites";
