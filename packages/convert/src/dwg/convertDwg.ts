@@ -28,11 +28,11 @@ export async function convertDwg(job: ConversionJob): Promise<Sheet> {
 /** Model space or, when that is empty, the first layout that isn't. */
 function traceDocument(document: CadDocument): Tracing {
   const lineTypeScale = document.header?.lineTypeScale ?? 1;
-  const layouts = [...(document.layouts ?? [])]
-    .filter((layout) => layout.isPaperSpace)
-    .sort((a, b) => a.tabOrder - b.tabOrder);
+  const layouts = [...(document.blockRecords ?? [])]
+    .filter((block) => /^\*paper_space/i.test(block.name))
+    .sort((a, b) => (a.layout?.tabOrder ?? 0) - (b.layout?.tabOrder ?? 0));
 
-  for (const space of [document.modelSpace, ...layouts.map((layout) => layout.associatedBlock)]) {
+  for (const space of [document.modelSpace, ...layouts]) {
     if (!space) continue;
     const plotScale = space === document.modelSpace ? viewportDashScale(document) : 1;
     const tracing = traceSpace(space, lineTypeScale * plotScale);

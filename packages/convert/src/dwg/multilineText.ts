@@ -82,6 +82,7 @@ function wordsOf(paragraph: Span[]): { gap: Span[]; letters: Span[] }[] {
 /** What acad-ts calls a multiline text's alignment point is the direction that it reads in. */
 function axesOf(text: MText): Matrix4 {
   const xAxis = new Vector3().copy(text.alignmentPoint).normalize();
+  if (xAxis.length() === 0) xAxis.setX(1);
   const zAxis = new Vector3().copy(text.normal).normalize();
   return new Matrix4().makeBasis(xAxis, new Vector3().crossVectors(zAxis, xAxis), zAxis);
 }

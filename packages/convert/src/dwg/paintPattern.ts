@@ -1,6 +1,7 @@
 import type { SKRSContext2D } from "@napi-rs/canvas";
 import type { Point } from "@plumbmark/shared/tiles";
-import { Vector2 } from "three";
+import { type Box2, Vector2 } from "three";
+import { rectangle } from "./curves";
 import { type Frame, toPixels } from "./frame";
 import { patternLength, setDashes } from "./ink";
 import { boxAround, type LineFamily } from "./marks";
@@ -23,7 +24,10 @@ export function paintFamily(
   outline: Point[],
   frame: Frame,
 ): void {
-  const { min, max } = boxAround(outline.map((point) => levelled(point, family)));
+  const sheet = rectangle(frame.bounds.min, frame.bounds.max);
+  const area = levelledBox(outline, family).intersect(levelledBox(sheet, family));
+  if (area.isEmpty()) return;
+  const { min, max } = area;
   const base = levelled(family.base, family);
   const step = levelled(family.step, family);
   if (step.y < 0) step.negate();
@@ -45,6 +49,10 @@ export function paintFamily(
     canvas.lineTo(to.x, to.y);
     canvas.stroke();
   }
+}
+
+function levelledBox(points: Point[], family: LineFamily): Box2 {
+  return boxAround(points.map((point) => levelled(point, family)));
 }
 
 /** The point as it lies when the drawing is turned until the family's lines are level. */

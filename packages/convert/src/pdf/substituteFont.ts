@@ -5,7 +5,7 @@ import { FONT_STYLES, fontPath } from "../sheets/font";
 const ANSI_CHARSET = 0;
 const SYMBOL_CHARSET = 2;
 const BOLD_WEIGHT = 600;
-const BUILT_IN_FACES = /^(Courier|Times-|Symbol|ZapfDingbats)/;
+const SYMBOL_FACES = /^(Symbol|ZapfDingbats)/;
 
 /**
  * Offers Arimo for fonts that a PDF names but doesn't embed. PDFium's own substitute has only
@@ -25,7 +25,7 @@ export function offerSubstituteFont(engine: WrappedPdfiumModule): void {
     facePointer: number,
   ): number {
     const face = pdfium.UTF8ToString(facePointer);
-    if (charset === SYMBOL_CHARSET || BUILT_IN_FACES.test(face)) return 0;
+    if (charset === SYMBOL_CHARSET || SYMBOL_FACES.test(face)) return 0;
     const bold = weight >= BOLD_WEIGHT || /bold/i.test(face);
     const italic = slant !== 0 || /italic|oblique/i.test(face);
     return fonts.findIndex((font) => font.bold === bold && font.italic === italic) + 1;
