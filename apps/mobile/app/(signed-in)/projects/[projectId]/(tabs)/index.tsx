@@ -1,1 +1,1 @@
-export { DrawingsScreen as default } from "../../../../../src/screens/drawings/DrawingsScreen";
+export { DrawingsScreen as default } from "../../../../../src/screens/drawings/list/DrawingsScreen";

@@ -1,0 +1,1 @@
+export { ProjectDetailsScreen as default } from "../../../../src/screens/admin/project/ProjectDetailsScreen";

@@ -1,0 +1,1 @@
+export { ManageDrawingsScreen as default } from "../../../../../src/screens/drawings/list/ManageDrawingsScreen";

@@ -1,0 +1,1 @@
+export { FailedMailScreen as default } from "../../../../src/screens/admin/FailedMailScreen";

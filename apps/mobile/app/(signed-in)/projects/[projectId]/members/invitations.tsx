@@ -1,0 +1,1 @@
+export { InvitationsScreen as default } from "../../../../../src/screens/admin/people/InvitationsScreen";

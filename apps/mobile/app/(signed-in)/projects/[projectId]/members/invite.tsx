@@ -1,0 +1,1 @@
+export { InviteScreen as default } from "../../../../../src/screens/admin/people/InviteScreen";

@@ -1,0 +1,1 @@
+export { SubstitutesScreen as default } from "../../../../src/screens/admin/people/SubstitutesScreen";

@@ -1,0 +1,1 @@
+export { StandardTextsScreen as default } from "../../../../src/screens/admin/lists/StandardTextsScreen";
