@@ -1,4 +1,4 @@
-import { degrees, PDFDocument, PDFHexString, PDFName, rgb } from "pdf-lib";
+import { degrees, PDFDocument, PDFHexString, PDFName, rgb, StandardFonts } from "pdf-lib";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { aJob } from "../../../../test/support/conversionJob";
@@ -83,6 +83,18 @@ test.each([
   });
 
   expect(await darkestInk(sheets[0])).toBe(255);
+});
+
+test("each of the 14 standard fonts is drawn without being embedded", async () => {
+  const { sheets } = await converted((pdf) => {
+    for (const name of Object.values(StandardFonts)) {
+      const text = name === StandardFonts.ZapfDingbats ? "✔" : "8";
+      pdf.addPage(SMALL_PAGE).drawText(text, { font: pdf.embedStandardFont(name), size: 60 });
+    }
+  });
+
+  expect(sheets).toHaveLength(14);
+  for (const sheet of sheets) expect(await darkestInk(sheet)).toBeGreaterThan(200);
 });
 
 test("a plotter's lines before the PDF are passed over", async () => {
