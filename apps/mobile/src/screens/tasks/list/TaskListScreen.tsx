@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Loading } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { TabScreen } from "../../../components/TabScreen";
+import { TaskList } from "../../../components/tasks/TaskList";
 import { NO_FILTER, taskFilterMemo } from "../../../db/taskFilter";
 import { useAction } from "../../../hooks/useAction";
 import { useRemembered } from "../../../hooks/useRemembered";
@@ -14,7 +15,6 @@ import { useNewTask } from "../../../hooks/useTaskEditor";
 import { useProject } from "../../../providers/ProjectProvider";
 import { FilterBar } from "./FilterBar";
 import { SelectionBar } from "./SelectionBar";
-import { TaskList } from "./TaskList";
 
 export function TaskListScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { Area, AreaTree, Photo, Task } from "@plumbmark/shared";
-import type { Db } from "../../../db/database";
-import { listHanging } from "../../../db/rows";
-import type { TaskFilter, TaskScope } from "../../../db/taskFilter";
-import { getTasks, listTaskIds } from "../../../db/tasks";
+import type { Db } from "../../db/database";
+import { listHanging } from "../../db/rows";
+import type { TaskFilter, TaskScope } from "../../db/taskFilter";
+import { getTasks, listTaskIds } from "../../db/tasks";
 
 export interface ListEntry {
   task: Task;
