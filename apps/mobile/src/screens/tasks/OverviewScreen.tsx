@@ -12,6 +12,7 @@ import { Tappable } from "../../components/Tappable";
 import { Text } from "../../components/Text";
 import { emptyTally, type Tally } from "../../db/taskCounts";
 import { useAreaFolds } from "../../hooks/useAreaFolds";
+import { useChecklistTicks } from "../../hooks/useChecklistTicks";
 import { useShowTasks, useTaskCounts } from "../../hooks/useTaskQuery";
 import { useProject } from "../../providers/ProjectProvider";
 import { dotted } from "../../services/wording";
@@ -29,6 +30,7 @@ export function OverviewScreen(): ReactNode {
   const { project } = useProject();
   const counts = useTaskCounts();
   const folds = useAreaFolds();
+  const tickOf = useChecklistTicks();
   const showTasks = useShowTasks();
 
   function areaRow(node: AreaNode): ReactElement {
@@ -39,6 +41,7 @@ export function OverviewScreen(): ReactNode {
       <Row
         title={node.area.name}
         depth={node.path.length - 1}
+        trailing={tickOf(node.area.id)}
         onPress={() => showTasks({ areaId: node.area.id })}
         control={node.children.length > 0 && folds.toggle(node)}
       >

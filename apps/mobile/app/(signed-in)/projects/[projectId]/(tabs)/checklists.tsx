@@ -1,0 +1,1 @@
+export { ChecklistsScreen as default } from "../../../../../src/screens/checklists/ChecklistsScreen";
