@@ -1,0 +1,1 @@
+export { DailyLogsScreen as default } from "../../../../../src/screens/dailyLogs/DailyLogsScreen";
