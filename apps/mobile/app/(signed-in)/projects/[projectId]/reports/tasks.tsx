@@ -1,0 +1,1 @@
+export { TaskReportScreen as default } from "../../../../../src/screens/reports/ReportScreen";
