@@ -28,6 +28,7 @@ export function LeafletMap({
   const map = useRef<leaflet.Map>(null);
   const pressPin = useEffectEvent(props.onPressPin);
   const longPress = useEffectEvent(props.onLongPress);
+  const move = useEffectEvent(props.onMove);
   const { airplaneMode } = useSyncExternalStore(controls.onChange, controls.get);
   // As text, so that an equal list doesn't load the tiles again.
   const tileLayersJson = JSON.stringify(airplaneMode ? [] : props.tileLayers);
@@ -43,6 +44,7 @@ export function LeafletMap({
     const resizing = new ResizeObserver(() => created.invalidateSize());
     resizing.observe(holder.current);
     listenForLongPress(created, (position) => longPress(position));
+    created.on("moveend", () => move(created.getCenter()));
     map.current = created;
     return () => {
       resizing.disconnect();

@@ -36,6 +36,8 @@ export interface MapProps {
   ownPosition: Fix | null;
   onPressPin: (id: string) => void;
   onLongPress: (position: Position) => void;
+  /** The map has come to rest, with this in its middle. */
+  onMove: (middle: Position) => void;
 }
 
 export interface WebViewHandle {

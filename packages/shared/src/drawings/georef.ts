@@ -24,7 +24,7 @@ function metresPerDegree(lat: number): LatLng {
 }
 
 /** In metres east and south, so that y runs downwards as it does on a sheet. */
-function offsetBetween(from: LatLng, to: LatLng): Point {
+export function offsetBetween(from: LatLng, to: LatLng): Point {
   const metres = metresPerDegree(from.lat);
   return { x: (to.lng - from.lng) * metres.lng, y: (from.lat - to.lat) * metres.lat };
 }

@@ -98,6 +98,15 @@ test("a long-press gives its position", () => {
   expect(onLongPress).toHaveBeenCalledWith({ lat: 59.9, lng: 10.7 });
 });
 
+test("a pan ends by giving the map's middle", () => {
+  const onMove = jest.fn();
+  render(aMap({ onMove }));
+
+  fireEvent(screen.getByTestId("map"), "regionChangeComplete", { latitude: 59.9, longitude: 10.7 });
+
+  expect(onMove).toHaveBeenCalledWith({ lat: 59.9, lng: 10.7 });
+});
+
 test("one's own position has a circle of its accuracy", () => {
   render(aMap({ ownPosition: { lat: 59.9, lng: 10.7, accuracy: 12 } }));
 

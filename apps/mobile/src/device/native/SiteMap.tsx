@@ -38,6 +38,7 @@ export function SiteMap(props: MapProps): ReactNode {
       showsPointsOfInterests={false}
       onMapReady={() => setIsReady(true)}
       onLongPress={(event) => onLongPress(toPosition(event.nativeEvent.coordinate))}
+      onRegionChangeComplete={(region) => props.onMove(toPosition(region))}
     >
       {tileLayers.map((layer, index) => (
         <UrlTile
