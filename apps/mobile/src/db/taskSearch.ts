@@ -25,7 +25,7 @@ function isInText(word: string): SQL {
   return sql`(SELECT text FROM taskSearch WHERE rowid = ${taskIndex.key}) GLOB ${pattern}`;
 }
 
-function inEitherCase(letter: string): string {
+export function inEitherCase(letter: string): string {
   const cases = [letter, letter.toLowerCase(), letter.toUpperCase()].filter(
     ({ length }) => length === letter.length,
   );
