@@ -2,7 +2,7 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import type { Download } from "../db/schema";
 import { useAccount } from "../providers/AccountProvider";
 
-const RETRY_INTERVAL_MS = 10_000;
+export const RETRY_INTERVAL_MS = 10_000;
 
 export interface DownloadState {
   /** Under the documents folder, once the file is whole on the phone. */
