@@ -20,6 +20,7 @@ export const admin = {
     archiveTitle: "Archive this project?",
     archiveText:
       "It becomes read-only for everyone, and work that their phones haven't sent yet is held back. You can reopen it.",
+    confirmArchive: "Archive",
     reopen: "Reopen project",
   },
   logo: {

@@ -22,7 +22,8 @@ export const drawings = {
     title: "Add drawings",
     needsArea: "Add a building or a floor first: each drawing belongs to an area.",
     areaOfAll: "Area for all",
-    chooseArea: "Choose where this drawing belongs.",
+    chooseArea_one: "Choose an area for {{count}} drawing",
+    chooseArea_other: "Choose an area for {{count}} drawings",
     sameName:
       "This area has a drawing of that name. To keep its pins, add the file as a new version of it instead.",
     submit_one: "Upload {{count}} drawing",

@@ -1,28 +1,32 @@
-import { areaFields, type Area } from "@plumbmark/shared";
+import { areaFields, type Area, type AreaKind } from "@plumbmark/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ChoiceField } from "../../../components/fields/ChoiceField";
+import { AreaField } from "../../../components/fields/ProjectFields";
 import { useProject } from "../../../providers/ProjectProvider";
+import { layout } from "../../../theme";
 import { AddLinesSheet } from "../AddLinesSheet";
 import { areasInside, sortAfter, usualKindInside } from "./areaOrder";
 import { kindChoices } from "./kindChoices";
 
-/** A null parent is the top level. */
-export function AddAreasSheet({
-  parent,
-  onClose,
-}: {
+interface AddAreasSheetProps {
+  /** Where they go unless the person chooses otherwise. Null is the top level. */
   parent: Area | null;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function AddAreasSheet({ parent, onClose }: AddAreasSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [kind, setKind] = useState(usualKindInside(parent));
-  const parentId = parent?.id ?? null;
-  const siblings = areasInside(useProject().areaTree, parentId);
+  const { areaTree } = useProject();
+  const [parentId, setParentId] = useState(parent?.id ?? null);
+  const [chosenKind, setKind] = useState<AreaKind>();
+  const kind = chosenKind ?? usualKindInside(areaTree.get(parentId ?? "")?.area);
+  const siblings = areasInside(areaTree, parentId);
 
   return (
     <AddLinesSheet
-      title={parent ? t("admin.areas.addInside", { name: parent.name }) : t("admin.areas.add")}
+      title={t("admin.areas.add")}
       of="areas"
       rule={areaFields.shape.name}
       known={siblings.map(({ name }) => name)}
@@ -31,12 +35,20 @@ export function AddAreasSheet({
       }
       onClose={onClose}
     >
-      <ChoiceField
-        label={t("words.field.kind")}
-        choices={kindChoices()}
-        value={kind}
-        onChange={setKind}
-      />
+      <View style={layout.wrap}>
+        <AreaField
+          label={t("words.field.parentId")}
+          value={parentId}
+          onChange={setParentId}
+          noneLabel={t("admin.areas.topLevel")}
+        />
+        <ChoiceField
+          label={t("words.field.kind")}
+          choices={kindChoices()}
+          value={kind}
+          onChange={setKind}
+        />
+      </View>
     </AddLinesSheet>
   );
 }

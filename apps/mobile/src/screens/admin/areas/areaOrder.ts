@@ -9,7 +9,7 @@ const KIND_INSIDE: Record<AreaKind, AreaKind> = {
 };
 
 /** What is usually added inside an area, or at the top. */
-export function usualKindInside(parent: Area | null): AreaKind {
+export function usualKindInside(parent: Area | undefined): AreaKind {
   return parent ? KIND_INSIDE[parent.kind] : "building";
 }
 

@@ -25,7 +25,7 @@ export function ArchiveButton({ hasUnsavedChanges }: { hasUnsavedChanges: boolea
         <ConfirmSheet
           title={t("admin.project.archiveTitle")}
           text={t("admin.project.archiveText")}
-          confirmLabel={t("admin.project.archive")}
+          confirmLabel={t("admin.project.confirmArchive")}
           onConfirm={() => edit((editor) => editor.update("project", project, { archived: true }))}
           onClose={() => setAsking(false)}
         />

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { drawingFields, i18n } from "@plumbmark/shared";
+import { drawingFields } from "@plumbmark/shared";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { z } from "zod";
 import { Card } from "../../../components/Card";
 import { ErrorStrip } from "../../../components/ErrorStrip";
 import { AreaField } from "../../../components/fields/ProjectFields";
-import { FieldError, FormTextField } from "../../../components/fields/TextField";
+import { FormTextField } from "../../../components/fields/TextField";
 import { FormSheet } from "../../../components/FormSheet";
 import { Text } from "../../../components/Text";
 import type { PickedFile } from "../../../device";
@@ -19,11 +19,7 @@ import { addDrawings, type NewDrawing } from "./addDrawings";
 
 const formSchema = z.object({
   drawings: z.array(
-    z.object({
-      file: z.custom<PickedFile>(),
-      name: drawingFields.shape.name,
-      areaId: z.string().min(1, i18n.t("drawings.add.chooseArea")),
-    }),
+    drawingFields.pick({ name: true, areaId: true }).extend({ file: z.custom<PickedFile>() }),
   ),
 });
 
@@ -49,6 +45,7 @@ export function AddDrawingsSheet({
     defaultValues: { drawings },
   });
   const entered = useWatch({ control, name: "drawings" });
+  const unplaced = entered.filter(({ areaId }) => areaId === "").length;
 
   const upload = handleSubmit(async (values) => {
     await addDrawings(account, project.id, values.drawings);
@@ -56,13 +53,18 @@ export function AddDrawingsSheet({
   });
 
   function chooseArea(index: number, areaId: string | null): void {
-    setValue(`drawings.${index}.areaId`, areaId ?? "", { shouldDirty: true, shouldValidate: true });
+    setValue(`drawings.${index}.areaId`, areaId ?? "", { shouldDirty: true });
   }
 
   return (
     <FormSheet
       title={t("drawings.add.title")}
-      submitLabel={t("drawings.add.submit", { count: entered.length })}
+      submitLabel={
+        unplaced > 0
+          ? t("drawings.add.chooseArea", { count: unplaced })
+          : t("drawings.add.submit", { count: entered.length })
+      }
+      isDisabled={unplaced > 0}
       onSubmit={upload}
       onClose={onClose}
       hasChanges={formState.isDirty}
@@ -84,7 +86,6 @@ export function AddDrawingsSheet({
             label={t("words.field.name")}
           />
           <AreaField value={areaId || null} onChange={(chosen) => chooseArea(index, chosen)} />
-          <FieldError error={formState.errors.drawings?.[index]?.areaId?.message} />
           {existing.some((other) => other.areaId === areaId && other.name === name) && (
             <Text variant="meta" colour={colours.warning}>
               {t("drawings.add.sameName")}
