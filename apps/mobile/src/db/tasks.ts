@@ -81,10 +81,18 @@ export function findLastRecorded(
   );
 }
 
-export function findLastAssignedWith(db: Db, standardTextId: string): Promise<Task | null> {
-  return findLatest(
+/** For each standard text, the latest task that used it and has a company. */
+export async function listLastAssignedWith(db: Db, standardTextIds: string[]): Promise<Task[]> {
+  const found = await db.values<[string | null]>(sql`
+    SELECT (
+      SELECT id FROM ${taskIndex}
+      WHERE standardTextId = text.value AND responsibleCompanyId IS NOT NULL
+      ORDER BY createdAt DESC LIMIT 1
+    ) FROM json_each(${JSON.stringify(standardTextIds)}) AS text`);
+  return getRows(
     db,
-    and(eq(taskIndex.standardTextId, standardTextId), isNotNull(taskIndex.responsibleCompanyId)),
+    "task",
+    found.flatMap(([id]) => id ?? []),
   );
 }
 

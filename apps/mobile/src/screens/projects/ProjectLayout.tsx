@@ -1,7 +1,7 @@
-import { router, useFocusEffect } from "expo-router";
+import { router, useFocusEffect, usePathname } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
-import { useCallback, useEffect, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState, Loading } from "../../components/EmptyState";
@@ -46,15 +46,16 @@ export function ProjectLayout({ projectId }: { projectId: string }): ReactNode {
 function CarryOn({ projectId }: { projectId: string }): null {
   const { db } = useAccount().database;
   const showError = useShowError();
+  const [startsInEditor] = useState(usePathname().endsWith("/edit"));
 
   useEffect(() => {
     async function carryOn(): Promise<void> {
       await writeMemo(db, lastProjectMemo, projectId);
-      for (const { taskId } of await listMemos(db, taskFormMemo(projectId)))
-        showTaskEditor(projectId, taskId);
+      const unsaved = startsInEditor ? [] : await listMemos(db, taskFormMemo(projectId));
+      for (const { taskId } of unsaved) showTaskEditor(projectId, taskId);
     }
     carryOn().catch(showError);
-  }, [db, projectId, showError]);
+  }, [db, projectId, showError, startsInEditor]);
 
   return null;
 }

@@ -3,8 +3,8 @@ import { z } from "zod";
 import type { Db } from "../../db/database";
 import { readMemo, writeMemo } from "../../db/memos";
 import { listRows } from "../../db/rows";
-import { listMostUsedTexts } from "../../db/tasks";
-import type { TaskValues } from "./taskForm";
+import { listLastAssignedWith, listMostUsedTexts } from "../../db/tasks";
+import { stillResponsible, type TaskValues } from "./taskForm";
 
 const rankingSchema = z.object({ day: z.string(), ids: z.array(z.string()) });
 
@@ -25,6 +25,21 @@ export async function listRankedTexts(
   const placeOf = ({ id }: StandardText): number => places.get(id) ?? places.size;
   const texts = await listRows(db, projectId, "standardText");
   return texts.sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+/** By standard text: the company and person that it last went to. */
+export async function findUsualResponsibles(
+  db: Db,
+  texts: StandardText[],
+): Promise<Record<string, Partial<TaskValues>>> {
+  const lastUses = await listLastAssignedWith(
+    db,
+    texts.map(({ id }) => id),
+  );
+  const responsibles = await stillResponsible(db, lastUses);
+  return Object.fromEntries(
+    lastUses.map((task, index) => [task.standardTextId, responsibles[index]]),
+  );
 }
 
 /** A standard text replaces the one chosen before it, and never what the person typed. */

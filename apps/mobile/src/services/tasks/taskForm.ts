@@ -10,7 +10,7 @@ import {
 import { z } from "zod";
 import type { Db } from "../../db/database";
 import type { Memo } from "../../db/memos";
-import { getRow } from "../../db/rows";
+import { getRows } from "../../db/rows";
 import type { TaskScope } from "../../db/taskFilter";
 import { findLastRecorded } from "../../db/tasks";
 
@@ -52,19 +52,30 @@ export async function newTaskValues(
     areaId: scope.areaTree.has(last.areaId ?? "") ? last.areaId : null,
     // A new task isn't born overdue because the last one is from last month.
     dueDate: isReview(last.type) || (last.dueDate ?? "") >= scope.today ? last.dueDate : null,
-    ...(await stillResponsible(db, last)),
+    ...(await stillResponsible(db, [last]))[0],
   };
   const values = taskValuesSchema.parse({ type: "snag", ...carried });
   return { ...values, ...typeChange(scope.project, values, given.type ?? values.type), ...given };
 }
 
-/** A task's company and person, as far as they are still on the project. */
-export async function stillResponsible(db: Db, task: Task): Promise<Partial<TaskValues>> {
-  const company = await getRow(db, "company", task.responsibleCompanyId ?? "");
-  const person = await getRow(db, "member", task.responsibleMemberId ?? "");
-  if (!company || company.deleted) return {};
-  const isStillThere = person?.active && person.companyId === company.id;
-  return { responsibleCompanyId: company.id, responsibleMemberId: isStillThere ? person.id : null };
+/** Each task's company and person, as far as they are still on the project. */
+export async function stillResponsible(db: Db, tasks: Task[]): Promise<Partial<TaskValues>[]> {
+  const ids = tasks
+    .flatMap((task) => [task.responsibleCompanyId, task.responsibleMemberId])
+    .filter((id) => id !== null);
+  const companies = await getRows(db, "company", ids);
+  const people = await getRows(db, "member", ids);
+
+  return tasks.map((task) => {
+    const company = companies.find(({ id }) => id === task.responsibleCompanyId);
+    const person = people.find(({ id }) => id === task.responsibleMemberId);
+    if (!company || company.deleted) return {};
+    const isStillThere = person?.active && person.companyId === company.id;
+    return {
+      responsibleCompanyId: company.id,
+      responsibleMemberId: isStillThere ? person.id : null,
+    };
+  });
 }
 
 /** A review brings its own due date, and takes it along when the type changes again. */

@@ -20,6 +20,7 @@ import { tones } from "../../../theme";
 import { ViewSwitch } from "../ViewSwitch";
 import { PinBoard } from "./PinBoard";
 import { SheetLoader } from "./SheetLoader";
+import { useOpenedVersion } from "./useOpenedVersion";
 
 export interface DrawingParams {
   drawingId: string;
@@ -34,17 +35,18 @@ export function DrawingScreen(params: DrawingParams): ReactNode {
   const { t } = useTranslation();
   const { project, areaTree, home } = useProject();
   const drawing = useRow("drawing", params.drawingId);
+  const openedVersion = useOpenedVersion(params.drawingId);
   const task = useRow("task", params.taskId ?? null);
   const [remembered, setFilter] = useRemembered(taskFilterMemo(project.id, "pins"));
   const filter = remembered ?? NO_FILTER;
   const [openSheet, setOpenSheet] = useState<"filter" | "warnings" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  if (!drawing || task === undefined)
+  if (!drawing || !openedVersion || task === undefined)
     return (
       <AbsentScreen title={t("words.entity.drawing")} row={drawing === null ? null : undefined} />
     );
 
-  const version = versionOf(drawing, Number(params.version));
+  const version = versionOf(drawing, Number(params.version ?? openedVersion));
   const isCurrent = version.version === drawing.version;
   const actions = (
     <>

@@ -1,4 +1,4 @@
-import { pinOf, type Drawing, type Point } from "@plumbmark/shared";
+import { pinOf, versionOf, type Point } from "@plumbmark/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AbsentScreen } from "../../../components/AbsentScreen";
@@ -12,14 +12,10 @@ import { taskFormMemo, type TaskForm } from "../../../services/tasks/taskForm";
 import { Placing } from "./Placing";
 import { SheetLoader } from "./SheetLoader";
 import { SheetView } from "./SheetView";
+import { useOpenedVersion } from "./useOpenedVersion";
 
-function withPin(form: TaskForm, drawing: Drawing, pin: Point): TaskForm {
-  const place = {
-    drawingId: drawing.id,
-    drawingVersion: drawing.version,
-    pinX: pin.x,
-    pinY: pin.y,
-  };
+function withPin(form: TaskForm, drawingId: string, drawingVersion: number, pin: Point): TaskForm {
+  const place = { drawingId, drawingVersion, pinX: pin.x, pinY: pin.y };
   // Moving a pin says that the GPS position which placed it was wrong.
   const position = pinOf(form.values) && { lat: null, lng: null };
   return { ...form, isTouched: true, values: { ...form.values, ...place, ...position } };
@@ -36,18 +32,24 @@ export function PlacePinScreen({
   const { t } = useTranslation();
   const { project } = useProject();
   const drawing = useRow("drawing", drawingId);
+  const version = useOpenedVersion(drawingId);
   const [form, setForm] = useRemembered(taskFormMemo(project.id, taskId));
   if (!drawing) return <AbsentScreen title={t("words.entity.drawing")} row={drawing} />;
   if (!form) return <AbsentScreen title={drawing.name} row={form} />;
+  if (!version) return <AbsentScreen title={drawing.name} row={undefined} />;
 
   const place = (pin: Point): void => {
-    setForm(withPin(form, drawing, pin));
+    setForm(withPin(form, drawingId, version, pin));
     goBack();
   };
 
   return (
     <Screen title={drawing.name} subtitle={form.values.title}>
-      <SheetLoader drawing={drawing} startAt={pinOf(form.values)}>
+      <SheetLoader
+        drawing={drawing}
+        version={versionOf(drawing, version)}
+        startAt={pinOf(form.values)}
+      >
         {(stage, folder) => (
           <>
             <SheetView stage={stage} folder={folder} onLongPress={place} />

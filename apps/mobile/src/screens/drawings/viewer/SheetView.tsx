@@ -1,17 +1,12 @@
-import {
-  deepestLevel,
-  levelForScale,
-  tilesCovering,
-  type Point,
-  type Rectangle,
-} from "@plumbmark/shared";
+import { deepestLevel, tilesCovering, type Point, type Rectangle } from "@plumbmark/shared";
 import type { ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { TileImages } from "../../../components/TileImages";
 import { panZoomGesture } from "../../../components/zoom/panZoomGesture";
 import { ZoomLayer } from "../../../components/zoom/ZoomLayer";
 import { layout } from "../../../theme";
+import { levelFor } from "./tileLevel";
 import { useHoldToPlace } from "./useHoldToPlace";
 import type { Stage } from "./useStage";
 
@@ -27,7 +22,7 @@ interface SheetViewProps {
 export function SheetView({ stage, folder, onLongPress, children }: SheetViewProps): ReactNode {
   const { sheet, viewport, camera, outlook } = stage;
   const hold = useHoldToPlace(stage, onLongPress);
-  const level = levelForScale(sheet, outlook.scale * PixelRatio.get());
+  const level = levelFor(sheet, outlook);
 
   return (
     <GestureDetector

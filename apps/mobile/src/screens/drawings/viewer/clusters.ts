@@ -4,15 +4,25 @@ import type { TaskPin } from "../../../db/tasks";
 
 /** On the screen, no two markers stand closer than this. */
 const LEAST_DISTANCE = 32;
+/** Each marker is a native view that moves in every frame of a gesture. */
+const MOST_MARKERS = 150;
 
 /** One pin, or several that are too close to tap apart. It stands where the first of them does. */
 export interface Cluster extends Point {
   pins: [TaskPin, ...TaskPin[]];
 }
 
-/** The markers for what is in view, in sheet pixels. Their number is bounded by the view's area. */
+/** The markers for what is in view, in sheet pixels. */
 export function clusterPins(pins: TaskPin[], sheet: Size, outlook: Outlook): Cluster[] {
-  const reach = LEAST_DISTANCE / outlook.scale;
+  const inView = pins.filter((pin) => isInside(outlook, pin.x * sheet.width, pin.y * sheet.height));
+  const tapReach = LEAST_DISTANCE / outlook.scale;
+  // Markers this far apart can't be more than the most, however the pins lie.
+  const crowdReach = Math.sqrt((outlook.width * outlook.height) / MOST_MARKERS) * 1.2;
+  const isCrowded = inView.length > MOST_MARKERS;
+  return joinWithin(isCrowded ? Math.max(tapReach, crowdReach) : tapReach, inView, sheet);
+}
+
+function joinWithin(reach: number, pins: TaskPin[], sheet: Size): Cluster[] {
   const clusters: Cluster[] = [];
   // A cluster is listed in its own grid cell and the eight around it, so a pin looks in just one.
   const nearCell = new Map<number, Cluster[]>();
@@ -22,8 +32,6 @@ export function clusterPins(pins: TaskPin[], sheet: Size, outlook: Outlook): Clu
   for (const pin of pins) {
     const x = pin.x * sheet.width;
     const y = pin.y * sheet.height;
-    if (!isInside(outlook, x, y)) continue;
-
     const cell = Math.floor(y / reach) * columns + Math.floor(x / reach);
     const near = nearCell
       .get(cell)

@@ -30,11 +30,9 @@ export function useHoldToPlace(
     .maxDistance(MOST_DRIFT)
     .onStart(({ x, y }) => setHeld({ x, y }))
     .onEnd((lifted, isComplete) => {
-      const from = held ?? lifted;
-      const hasMoved = Math.hypot(lifted.x - from.x, lifted.y - from.y) > MOST_DRIFT;
-      const { x, y } = toContent(camera.get(), from);
+      const { x, y } = toContent(camera.get(), held ?? lifted);
       const pin = { x: x / sheet.width, y: y / sheet.height };
-      if (isComplete && !hasMoved && isOnSheet(pin)) onPlace?.(pin);
+      if (isComplete && isOnSheet(pin)) onPlace?.(pin);
     })
     .onFinalize(() => setHeld(null));
 

@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../components/Chip";
 import { ChoiceSheet } from "../../../components/ChoiceSheet";
 import { Text } from "../../../components/Text";
-import { findLastAssignedWith } from "../../../db/tasks";
-import { useAction } from "../../../hooks/useAction";
 import { useLocalQuery } from "../../../hooks/useLocalQuery";
-import { useAccount } from "../../../providers/AccountProvider";
 import { useProject } from "../../../providers/ProjectProvider";
-import { listRankedTexts, standardTextChange } from "../../../services/tasks/standardTexts";
-import { stillResponsible } from "../../../services/tasks/taskForm";
+import {
+  findUsualResponsibles,
+  listRankedTexts,
+  standardTextChange,
+} from "../../../services/tasks/standardTexts";
 import { layout } from "../../../theme";
 import type { TaskFieldProps } from "./fieldProps";
 
@@ -23,12 +23,13 @@ export function StandardTextPicker({
   isNewTask,
 }: TaskFieldProps & { isNewTask: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { db } = useAccount().database;
   const { project, today } = useProject();
-  const texts =
-    useLocalQuery(["rankedTexts", project.id, today], () =>
-      listRankedTexts(db, project.id, today),
-    ) ?? [];
+  // All is read up front, so that a tap takes effect before the Save that follows it.
+  const offer = useLocalQuery(["standardTexts", project.id, today], async (db) => {
+    const texts = await listRankedTexts(db, project.id, today);
+    return { texts, responsibles: await findUsualResponsibles(db, texts) };
+  });
+  const texts = offer?.texts ?? [];
   const [isListOpen, setListOpen] = useState(false);
   // A company that the person picked themselves stays, whichever text they choose.
   const [suggested, setSuggested] = useState(values);
@@ -36,13 +37,12 @@ export function StandardTextPicker({
     values.responsibleCompanyId !== suggested.responsibleCompanyId ||
     values.responsibleMemberId !== suggested.responsibleMemberId;
 
-  const choose = useAction(async (chosen: StandardText) => {
+  function choose(chosen: StandardText): void {
     const previous = texts.find(({ id }) => id === values.standardTextId);
-    const lastUse = isNewTask && !isHandPicked ? await findLastAssignedWith(db, chosen.id) : null;
-    const responsible = lastUse && (await stillResponsible(db, lastUse));
+    const responsible = isNewTask && !isHandPicked ? offer?.responsibles[chosen.id] : undefined;
     if (responsible) setSuggested({ ...values, ...responsible });
     onChange({ ...standardTextChange(values, chosen, previous), ...responsible });
-  });
+  }
 
   if (texts.length === 0) return null;
   return (
@@ -54,7 +54,7 @@ export function StandardTextPicker({
             <Chip
               label={text.text}
               isChosen={text.id === values.standardTextId}
-              onPress={() => choose.run(text)}
+              onPress={() => choose(text)}
             />
           </View>
         ))}
@@ -72,7 +72,7 @@ export function StandardTextPicker({
         <ChoiceSheet
           title={t("words.entity.standardText")}
           choices={texts.map((text) => ({ value: text, label: text.text }))}
-          onChoose={choose.run}
+          onChoose={choose}
           onClose={() => setListOpen(false)}
         />
       )}
