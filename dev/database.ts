@@ -1,5 +1,8 @@
+import { existsSync } from "node:fs";
 import { SetupFault } from "@plumbmark/api/settings";
 import pg from "pg";
+
+if (existsSync(".env")) process.loadEnvFile();
 
 export const DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/plumbmark_dev";

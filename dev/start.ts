@@ -8,9 +8,16 @@ import { DATABASE_URL, ensureDevDatabase } from "./database";
 import { loadDemoOnce } from "./demo/loadDemo";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/logins";
 import { startSmtpSink } from "./smtp-sink";
+import { startWmts } from "./wmts";
 
 const host = process.env.HOST || "127.0.0.1";
-const ports = { api: Number(process.env.PORT || 3000), inbox: 8025, metro: 8081, preview: 8090 };
+const ports = {
+  api: Number(process.env.PORT || 3000),
+  inbox: Number(process.env.INBOX_PORT || 8025),
+  metro: Number(process.env.METRO_PORT || 8081),
+  preview: Number(process.env.PREVIEW_PORT || 8090),
+  wmts: Number(process.env.WMTS_PORT || 8091),
+};
 const apiUrl = `http://${host}:${ports.api}`;
 const previewUrl = `http://localhost:${ports.preview}`;
 
@@ -29,7 +36,7 @@ function startExpo(folder: string, options: string[], env: NodeJS.ProcessEnv): C
   });
 }
 
-function describeSetup(inboxUrl: string): string {
+function describeSetup(wmtsUrl: string): string {
   const logins = Object.values(DEMO_LOGINS).map(
     ({ email, name }) => `  ${email.padEnd(26)}${name}`,
   );
@@ -37,9 +44,10 @@ function describeSetup(inboxUrl: string): string {
 Plumbmark is running. Ctrl-C stops it.
 
   Preview in a browser      ${previewUrl}
-  Inbox                     ${inboxUrl}
+  Inbox                     http://localhost:${ports.inbox}
   API                       ${apiUrl}
   Metro, for a phone        http://${host}:${ports.metro}
+  A map service to add      ${wmtsUrl}
 
 Test logins, all with the password ${DEMO_PASSWORD}
 
@@ -50,6 +58,7 @@ ${logins.join("\n")}
 await runCommand(async () => {
   await ensureDevDatabase();
   const sink = await startSmtpSink({ inboxPort: ports.inbox });
+  const wmts = await startWmts({ host, port: ports.wmts });
   const server = await startServer(
     parseSettings({
       DATABASE_URL,
@@ -57,7 +66,7 @@ await runCommand(async () => {
       SMTP_URL: sink.smtpUrl,
       MAIL_FROM: "Plumbmark <plumbmark@example.com>",
       PUBLIC_URL: apiUrl,
-      MEDIA_DIR: resolve(".data/media"),
+      MEDIA_DIR: resolve(process.env.MEDIA_DIR || ".data/media"),
       HOST: host,
       PORT: String(ports.api),
       CORS_ORIGINS: `${previewUrl},http://127.0.0.1:${ports.preview}`,
@@ -65,7 +74,7 @@ await runCommand(async () => {
       LOG_LEVEL: "warn",
     }),
   );
-  await loadDemoOnce(server, sink);
+  await loadDemoOnce(server, sink, wmts.url);
 
   const bundlers = [
     startExpo("apps/mobile", ["--dev-client", "--port", String(ports.metro)], {
@@ -73,7 +82,7 @@ await runCommand(async () => {
     }),
     startExpo("dev/preview", ["--web", "--port", String(ports.preview)], { BROWSER: "none" }),
   ];
-  console.log(describeSetup(`http://localhost:${ports.inbox}`));
+  console.log(describeSetup(wmts.url));
 
   await new Promise((stop) => {
     process.on("SIGINT", stop).on("SIGTERM", stop);
@@ -81,5 +90,5 @@ await runCommand(async () => {
   });
   bundlers.forEach((bundler) => bundler.kill());
   await server.stop();
-  await sink.stop();
+  await Promise.all([sink.stop(), wmts.stop()]);
 });

@@ -1,10 +1,7 @@
-import type { Georef } from "@plumbmark/shared";
 import { floorPlan } from "./floorPlan";
-import { FLATS, flatName, FLOORS, SHEET } from "./layout";
+import { GEOREF } from "./ground";
+import { FLATS, flatName, FLOORS } from "./layout";
 import { create, type Person } from "./person";
-
-/** Puts the middle of the building at 59.9075, 10.7531, where the preview's GPS starts. */
-const GEOREF: Georef = { lat: 59.9076, lng: 10.75283, rotation: 0, scale: SHEET.width };
 
 export interface Flat {
   /** Its place on the floor, from 1 to 4. */

@@ -121,12 +121,12 @@ function drawFlat(pen: Pen, floor: number, flat: number): void {
 
 function drawFrame(pen: Pen, floor: number): void {
   pen.line(toPoints(box(SHEET.x + 0.5, SHEET.y + 0.5, SHEET.width - 1, SHEET.height - 1)), 0.04);
-  pen.line(toPoints(box(15.5, 18.3, 7, 2.2)), 0.04);
-  pen.line(toPoints(box(22.5, 18.3, 5, 2.2)), 0.04);
-  pen.text("HARBOUR HOUSE", { x: 19, y: 19 }, 0.6);
-  pen.text(`12 Quay Street, Building A, floor ${floor}`, { x: 19, y: 19.9 }, 0.34);
-  pen.text(`A-10${floor}`, { x: 25, y: 19 }, 0.7);
-  pen.text("Floor plan, north is up", { x: 25, y: 19.9 }, 0.34);
+  pen.line(toPoints(box(14.5, 18.3, 7, 2.2)), 0.04);
+  pen.line(toPoints(box(21.5, 18.3, 5, 2.2)), 0.04);
+  pen.text("HARBOUR HOUSE", { x: 18, y: 19 }, 0.6);
+  pen.text(`12 Quay Street, Building A, floor ${floor}`, { x: 18, y: 19.9 }, 0.34);
+  pen.text(`A-10${floor}`, { x: 24, y: 19 }, 0.7);
+  pen.text("Floor plan, north is up", { x: 24, y: 19.9 }, 0.34);
 }
 
 /** One floor's plan, as a vector PDF. */
