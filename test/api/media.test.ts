@@ -204,6 +204,18 @@ describe("the project's logo", () => {
     expect(await tiler.rows("project")).toMatchObject([{ logoUrl: body.remoteUrl }]);
   });
 
+  test("is shrunk to 1024 px", async () => {
+    const { body } = await admin.upload(
+      "project",
+      site.id,
+      await aJpeg({ width: 4096, height: 1024 }),
+    );
+
+    const { bytes } = await tiler.call(body.remoteUrl);
+
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 1024, height: 256 });
+  });
+
   test("is not a supervisor's to set", async () => {
     expect((await supervisor.upload("project", site.id, jpeg)).status).toBe(403);
   });
