@@ -15,7 +15,10 @@ interface SinkOptions {
   inboxPort?: number;
   /** Offers STARTTLS, or with `implicit` speaks only TLS. */
   tls?: { key: string; cert: string; implicit: boolean };
-  /** Demands this login. It would take it over a plain connection too, as a careless server does. */
+  /**
+   * Demands this login. It would take it over a plain connection too, as a careless
+   * server does.
+   */
   login?: { user: string; password: string };
 }
 
@@ -123,9 +126,9 @@ function securityOptions({ tls, login }: SinkOptions, passwordsSeen: string[]): 
     allowInsecureAuth: true,
     onAuth({ username, password }, _session, answer) {
       passwordsSeen.push(password ?? "");
-      if (username === login?.user && password === login?.password)
+      if (username === login?.user && password === login?.password) {
         answer(null, { user: username });
-      else answer(new Error("Wrong user name or password"));
+      } else answer(new Error("Wrong user name or password"));
     },
   };
 }

@@ -3,6 +3,7 @@ import { parseSettings } from "@plumbmark/api/settings";
 import { startServer } from "@plumbmark/api/startServer";
 import pg from "pg";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
+import { onPostgres } from "../../dev/database";
 import {
   aProject,
   aSite,
@@ -12,7 +13,6 @@ import {
   waitFor,
   type TestProject,
 } from "../support/server";
-import { onPostgres } from "../support/server/database";
 import type { Item } from "../support/server/items";
 import { serverForThisFile } from "../support/server/suite";
 import { testEnvironment } from "../support/server/testServer";

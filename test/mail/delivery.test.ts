@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import type { Behaviour } from "../../dev/smtp-sink";
-import { aSite, create, update, waitFor, type Site } from "../support/server";
+import { aSite, create, waitFor, type Site } from "../support/server";
 import { scriptedConverter } from "../support/server/converter";
 import { serverForThisFile } from "../support/server/suite";
 

@@ -93,8 +93,9 @@ describe("a backlog of 900 tasks for six companies, in four pushes", async () =>
     }),
   ).flat();
   const mails = await server.mailsFrom(async () => {
-    for (let start = 0; start < items.length; start += 500)
+    for (let start = 0; start < items.length; start += 500) {
       await supervisor.save(...items.slice(start, start + 500));
+    }
   });
   const mailsTo = ({ email }: { email: string }) => mails.filter(({ to }) => to === email);
 

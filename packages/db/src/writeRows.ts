@@ -48,7 +48,8 @@ export async function insertMany<Table extends PgTable>(
     select ${columns} from ${asRecords(table, JSON.stringify(rows))}`);
 }
 
-// One JSON parameter is about twice as fast as a parameter for each value, and has no limit of 65,535.
+// One JSON parameter is about twice as fast as a parameter for each value, and has no
+// limit of 65,535.
 function asRecords(table: PgTable, json: string): SQL {
   return sql`json_populate_recordset(null::${table}, ${json})`;
 }

@@ -13,7 +13,10 @@ export interface Account {
   email: string;
   password: string;
   accessToken(): string;
-  /** A GET, or with a body a POST. Signs in again when the test has moved the clock past the token. */
+  /**
+   * A GET, or with a body a POST. Signs in again when the test has moved the clock
+   * past the token.
+   */
   call(path: string, body?: object): Promise<Answer>;
 }
 
@@ -102,8 +105,9 @@ export async function asPerson(
 
   function upload(entity: FileEntity, entityId: string, content: Uint8Array | string) {
     const form = new FormData();
-    for (const [name, value] of Object.entries({ projectId, entity, entityId }))
+    for (const [name, value] of Object.entries({ projectId, entity, entityId })) {
       form.set(name, value);
+    }
     form.set("file", new Blob([Buffer.from(content)]), "upload");
     return account.call("/media", form);
   }

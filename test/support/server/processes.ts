@@ -6,6 +6,7 @@ import { waitFor } from "./waitFor";
 export interface Command {
   /** All that it has printed so far. */
   output(): string;
+  hasEnded(): boolean;
   exitCode: Promise<number | null>;
   /** Sends the signal, and waits for the process to end. */
   kill(signal: NodeJS.Signals): Promise<number | null>;
@@ -26,6 +27,7 @@ export function runEntryPoint(
   const exitCode = once(child, "close").then(([code]) => code);
   return {
     output: () => output,
+    hasEnded: () => child.stderr.closed,
     exitCode,
     kill(signal) {
       child.kill(signal);
@@ -40,10 +42,10 @@ export async function startServerProcess(
 ): Promise<Command & { url: string }> {
   const command = runEntryPoint("server", { ...environment, LOG_LEVEL: "info" });
   try {
-    const url = await waitFor(
-      "the server to listen",
-      () => /listening at (http[^"]+)/.exec(command.output())?.[1],
-    );
+    const url = await waitFor("the server to listen", () => {
+      if (command.hasEnded()) throw new Error("It has ended");
+      return /listening at (http[^"]+)/.exec(command.output())?.[1];
+    });
     return { ...command, url };
   } catch (error) {
     await command.kill("SIGKILL");

@@ -65,7 +65,10 @@ export interface Site extends TestProject {
   /** Building A, and Floor 2 in it. */
   buildingId: string;
   floorId: string;
-  /** The items that create and open a task: unless told, "Cracked tile" on Floor 2 for North Tiling. */
+  /**
+   * The items that create and open a task: unless told, "Cracked tile" on Floor 2 for
+   * North Tiling.
+   */
   taskItems(fields?: Partial<Fields["task"]>): [Item, Item];
   /** The supervisor pushes those items. Gives the task's id. */
   openTask(fields?: Partial<Fields["task"]>): Promise<string>;

@@ -46,7 +46,10 @@ interface Options {
   sink?: Parameters<typeof startSmtpSink>[0];
 }
 
-/** The real server and its workers on loopback, with a throwaway database, media folder and sink. */
+/**
+ * The real server and its workers on loopback, with a throwaway database, media folder
+ * and sink.
+ */
 export async function startTestServer(options: Options = {}): Promise<TestServer> {
   const database = await createTestDatabase();
   const sink = await startSmtpSink(options.sink);

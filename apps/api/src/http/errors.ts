@@ -22,9 +22,11 @@ export function answerUnknownRoute(): never {
 function toRefusal(error: FastifyError): Refusal {
   const { statusCode = ERROR_STATUS.serverFault } = error;
   if (error instanceof Refusal) return error;
-  if (statusCode === ERROR_STATUS.tooLarge)
+  if (statusCode === ERROR_STATUS.tooLarge) {
     return new Refusal("tooLarge", t("server.requestTooLarge"));
-  if (statusCode < ERROR_STATUS.serverFault)
+  }
+  if (statusCode < ERROR_STATUS.serverFault) {
     return new Refusal("invalid", t("server.unreadableRequest"));
+  }
   return new Refusal("serverFault", t("server.fault"));
 }

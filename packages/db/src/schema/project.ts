@@ -56,7 +56,10 @@ export const project = pgTable(
   (table) => [pullIndex("project", table)],
 );
 
-/** Whoever writes to a project locks its row here first, so numbers are given out in commit order. */
+/**
+ * Whoever writes to a project locks its row here first, so numbers are given out in
+ * commit order.
+ */
 export const projectCounter = pgTable("projectCounter", {
   projectId: uuid().primaryKey(),
   lastChangeNumber: bigint({ mode: "number" }).notNull().default(0),

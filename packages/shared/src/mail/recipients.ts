@@ -20,7 +20,10 @@ export interface Audience {
   today: CalendarDay;
 }
 
-/** Whether a change is of a kind that is mailed: a move, or a task that is not a draft handed over. */
+/**
+ * Whether a change is of a kind that is mailed: a move, or a task that is not a draft
+ * handed over.
+ */
 export function isMailed({ before, after }: TaskChange): boolean {
   if (after.deleted || after.status === "draft") return false;
   return before.status !== after.status || isHandedOver(before, after);

@@ -63,7 +63,10 @@ export async function acceptInvitation(
   });
 }
 
-/** A new account, or the one that the address has: an invitation never changes a name or a password. */
+/**
+ * A new account, or the one that the address has: an invitation never changes a name
+ * or a password.
+ */
 async function identify(
   dependencies: Dependencies,
   email: string,

@@ -25,8 +25,9 @@ export async function withClaimOn(
     .set({ claimedUntil: addMilliseconds(clock(), CLAIM_MS), starts: sql`${upload.starts} + 1` })
     .where(and(isUnfinished, isUnclaimed))
     .returning();
-  if (!claimed)
+  if (!claimed) {
     return (await db.$count(upload, isUnfinished)) > 0 ? { againInMs: CLAIM_MS } : "done";
+  }
 
   const renewal = setInterval(() => {
     db.update(upload)

@@ -21,8 +21,9 @@ export async function keepResult(
   const keep = (path: string, ending: string): Promise<string> =>
     storage.keep(path, fileAddress(upload, upload.id + ending));
 
-  if (conversion.outcome === "failed")
+  if (conversion.outcome === "failed") {
     return { outcome: "failed", message: storable(conversion.message) };
+  }
   if (conversion.outcome === "shapes") {
     return { outcome: "shapes", geoJsonUrl: await keep(conversion.geoJsonPath, ".geojson") };
   }

@@ -63,11 +63,12 @@ function newPageDrawing(project: LockedProject, first: Drawing, page: number): D
 }
 
 function withVersion(drawing: Drawing, page: Page | undefined): Drawing {
-  if (!page)
+  if (!page) {
     return {
       ...drawing,
       warnings: [...new Set([...drawing.warnings, t("server.drawing.pageLeftOut")])],
     };
+  }
   if (drawing.fileUrl === null) return { ...drawing, ...page };
 
   const earlierVersions = [...drawing.earlierVersions, drawingVersionSchema.parse(drawing)];

@@ -41,8 +41,9 @@ export function startWorker(dependencies: Dependencies, plan: WorkerPlan): Worke
       const jobs = await dependencies.jobs.take(plan.queue, freePlaces);
       jobs.forEach(start);
       if (running.size === plan.atOnce) await Promise.race(running);
-      if (jobs.length < freePlaces)
+      if (jobs.length < freePlaces) {
         await Promise.allSettled([sleep(plan.pollMs, null, { signal })]);
+      }
     }
     await Promise.all(running);
   }

@@ -13,7 +13,10 @@ const PHOTO_WAIT_MS = 45_000;
 export type Draft =
   { message: Message; changes: MailedChange[] } | "waitForPhotos" | "nothingToSay";
 
-/** Writes a mail from what is true now, which after days of retries may differ from when it was queued. */
+/**
+ * Writes a mail from what is true now, which after days of retries may differ from
+ * when it was queued.
+ */
 export async function draftMail(dependencies: Dependencies, mail: Mail): Promise<Draft> {
   if (mail.kind === "changes") return draftChanges(dependencies, mail);
   if (mail.token === null) return "nothingToSay";

@@ -12,7 +12,10 @@ const MAX_SINGLE_MAILS = 3;
 
 type ChangeMail = NewMail & { memberId: string; changes: MailedChange[] };
 
-/** Queues the mail of a push whose rows have been saved, with a notice for each person and change. */
+/**
+ * Queues the mail of a push whose rows have been saved, with a notice for each person
+ * and change.
+ */
 export async function queueChangeMails(
   dependencies: Dependencies,
   project: LockedProject,

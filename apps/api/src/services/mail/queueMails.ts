@@ -3,7 +3,10 @@ import type { Dependencies } from "../../dependencies";
 
 export type NewMail = Omit<typeof tables.mail.$inferInsert, "queuedAt">;
 
-/** Stores mails and their jobs in the caller's transaction. Nothing here waits for a mail server. */
+/**
+ * Stores mails and their jobs in the caller's transaction. Nothing here waits for a
+ * mail server.
+ */
 export async function queueMails(
   { jobs, clock }: Dependencies,
   tx: Connection,

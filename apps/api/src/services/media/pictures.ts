@@ -13,8 +13,9 @@ export interface Picture {
 
 /** Decodes a photo or a logo from end to end, or refuses it with the cause. */
 export async function readPicture(path: string, extension: string): Promise<Picture> {
-  if (!PICTURE_TYPES.has(extension))
+  if (!PICTURE_TYPES.has(extension)) {
     throw new Refusal("unreadableFile", t("server.media.notPicture"));
+  }
 
   const picture = sharp(path, { autoOrient: true, failOn: "error", limitInputPixels: false });
   const { autoOrient: size } = await picture.metadata().catch(refuseBroken);

@@ -17,11 +17,12 @@ export async function receiveBytes(
   async function* measured(): AsyncGenerator<Buffer> {
     for await (const chunk of chunksOf(content)) {
       size += chunk.length;
-      if (size > maxBytes)
+      if (size > maxBytes) {
         throw new Refusal(
           "tooLarge",
           t("server.media.tooLarge", { megabytes: maxBytes / MEGABYTE }),
         );
+      }
       hash.update(chunk);
       yield chunk;
     }

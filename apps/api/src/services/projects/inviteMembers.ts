@@ -16,7 +16,10 @@ import { readProject, writeProject, type ProjectView } from "./transactions";
 
 const { invitation } = tables;
 
-/** Those neither accepted nor withdrawn. Expired ones stay listed, so that they can be sent again. */
+/**
+ * Those neither accepted nor withdrawn. Expired ones stay listed, so that they can be
+ * sent again.
+ */
 export function listInvitations(
   dependencies: Dependencies,
   { userId, projectId }: Caller,
@@ -86,11 +89,13 @@ async function sendInvitation(
 async function checkCanJoin(project: ProjectView, email: string, companyId: string): Promise<void> {
   await checkNotArchived(project);
   const company = await project.ledger.need("company", companyId);
-  if (company.deleted)
+  if (company.deleted) {
     throw new Refusal("invalid", t("rules.deletedCompany", { name: company.name }));
+  }
   const [member] = await project.source.find("member", "email", [email]);
-  if (member?.active)
+  if (member?.active) {
     throw new Refusal("conflict", t("server.invitation.alreadyMember", { email }));
+  }
 }
 
 async function findOpenInvitations(
