@@ -1,11 +1,13 @@
 import { accessOn, dayIn, findStanding, openLedger } from "@plumbmark/shared";
 import type { Access, Area, CalendarDay, Company, Project, Standing } from "@plumbmark/shared";
+import { eq } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "./database";
 import { findOwnMember } from "./members";
 import type { Memo } from "./memos";
 import { getPull, reckonServerTime } from "./pulls";
 import { getRow, listRows, rowSource } from "./rows";
+import { setupRevisions } from "./schema";
 
 export const lastProjectMemo: Memo<string> = { key: "lastProject", schema: z.string() };
 
@@ -43,23 +45,39 @@ export function viewpointOf({ project, standing }: Membership, today: CalendarDa
   return { project, today, access: accessOn(today, standing) };
 }
 
-/** The few rows that nearly every screen needs. */
+/** The rows that nearly every screen needs. */
 export interface ProjectBasics extends Membership {
   areas: Area[];
   companies: Company[];
+  setupRevision: number;
 }
 
+/** Given its last answer, it reads the thousands of areas again only if they have changed. */
 export async function findProjectBasics(
   db: Db,
   projectId: string,
   userId: string,
+  last?: ProjectBasics | null,
 ): Promise<ProjectBasics | null> {
   const membership = await findMembership(db, projectId, userId);
   if (!membership) return null;
+  const setupRevision = await findSetupRevision(db, projectId);
+  if (last?.project.id === projectId && last.setupRevision === setupRevision)
+    return { ...last, ...membership };
+
   const companies = await listRows(db, projectId, "company");
   return {
     ...membership,
     areas: await listRows(db, projectId, "area"),
     companies: companies.sort((a, b) => a.name.localeCompare(b.name)),
+    setupRevision,
   };
+}
+
+async function findSetupRevision(db: Db, projectId: string): Promise<number> {
+  const [found] = await db
+    .select()
+    .from(setupRevisions)
+    .where(eq(setupRevisions.projectId, projectId));
+  return found?.revision ?? 0;
 }

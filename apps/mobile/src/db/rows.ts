@@ -5,7 +5,8 @@ import { rows } from "./schema";
 
 /** One field of the row as the screens show it, for a condition or an order. */
 export function shownField(field: string): SQL {
-  return sql`${rows.shown} ->> ${field}`;
+  // An index on a field serves only a statement that spells its name out.
+  return sql`${rows.shown} ->> ${field}`.inlineParams();
 }
 
 export const isLive = sql`NOT ${shownField("deleted")}`;

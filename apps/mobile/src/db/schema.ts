@@ -8,6 +8,7 @@ import type {
   TaskStatus,
   TaskType,
 } from "@plumbmark/shared";
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 
 /** Every synced row, as JSON. A field that the server adds needs no migration here. */
@@ -30,6 +31,15 @@ export const rows = sqliteTable(
   (table) => [
     uniqueIndex("rows_id").on(table.id, table.entity),
     index("rows_project").on(table.projectId, table.entity, table.rootId),
+    index("rows_memberUser")
+      .on(table.projectId, table.entity, sql`${table.shown} ->> 'userId'`)
+      .where(sql`${table.entity} = 'member'`),
+    index("rows_memberCompany")
+      .on(table.projectId, table.entity, sql`${table.shown} ->> 'companyId'`)
+      .where(sql`${table.entity} = 'member'`),
+    index("rows_deleted")
+      .on(table.projectId, table.entity)
+      .where(sql`${table.shown} ->> 'deleted'`),
   ],
 );
 
@@ -58,11 +68,30 @@ export const taskIndex = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    index("taskIndex_area").on(table.projectId, table.areaId, table.number),
+    // In the list's order. With the last four in it, filtering and counting read nothing else.
+    index("taskIndex_area").on(
+      table.projectId,
+      table.areaId,
+      table.number,
+      table.status,
+      table.type,
+      table.dueDate,
+      table.responsibleCompanyId,
+    ),
+    index("taskIndex_number").on(table.number),
+    index("taskIndex_company").on(table.responsibleCompanyId),
+    index("taskIndex_member").on(table.responsibleMemberId),
+    index("taskIndex_checklist").on(table.checklistId),
     index("taskIndex_drawing").on(table.drawingId, table.createdBy, table.createdAt),
     index("taskIndex_standardText").on(table.standardTextId, table.createdAt),
   ],
 );
+
+/** Triggers on `rows` count a project's changes to areas and companies, which are seldom. */
+export const setupRevisions = sqliteTable("setupRevisions", {
+  projectId: text().primaryKey(),
+  revision: integer().notNull(),
+});
 
 export const outbox = sqliteTable(
   "outbox",

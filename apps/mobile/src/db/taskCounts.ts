@@ -1,6 +1,6 @@
-import { OPEN_STATUSES, type TaskStatus } from "@plumbmark/shared";
-import { and, count, sql } from "drizzle-orm";
-import type { Db } from "./database";
+import { TASK_STATUSES, type TaskStatus } from "@plumbmark/shared";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { isIn, type Db } from "./database";
 import type { Viewpoint } from "./projects";
 import { taskIndex } from "./schema";
 import {
@@ -40,28 +40,50 @@ export async function countTasks(
   scope: TaskScope,
   filter: TaskFilter,
 ): Promise<TaskCounts> {
-  const { areaId, status } = taskIndex;
-  const overdue = sql<number>`count(*) FILTER (WHERE ${isOverdueOn(scope.today)})`;
-  const groups = await db
-    .select({ areaId, status, total: count(), overdue })
+  const byStatus = TASK_STATUSES.map(
+    (status) => sql`${status}, ${countWhere(eq(taskIndex.status, status))}`,
+  );
+  const tally: SQL<Tally> = sql`json_object(
+    'byStatus', json_object(${sql.join(byStatus, sql`, `)}), 'total', count(*),
+    'open', ${countWhere(isOpen)}, 'overdue', ${countWhere(isOverdueOn(scope.today))}
+  )`.mapWith(JSON.parse);
+  const areas = await db
+    .select({ id: taskIndex.areaId, tally })
     .from(taskIndex)
     .where(passesFilter(scope, filter))
-    .groupBy(areaId, status);
+    .groupBy(taskIndex.areaId);
 
   const counts: TaskCounts = { all: emptyTally(), within: {} };
-  for (const group of groups) {
-    const path = scope.areaTree.get(group.areaId ?? "")?.path ?? [];
-    for (const tally of [
-      counts.all,
-      ...path.map(({ id }) => (counts.within[id] ??= emptyTally())),
-    ]) {
-      tally.byStatus[group.status] += group.total;
-      tally.total += group.total;
-      tally.open += OPEN_STATUSES.includes(group.status) ? group.total : 0;
-      tally.overdue += group.overdue;
-    }
+  for (const area of areas) {
+    addTo(counts.all, area.tally);
+    for (const { id } of scope.areaTree.get(area.id ?? "")?.path ?? [])
+      addTo((counts.within[id] ??= emptyTally()), area.tally);
   }
   return counts;
+}
+
+function countWhere(condition: SQL | undefined): SQL {
+  return sql`count(*) FILTER (WHERE ${condition})`;
+}
+
+function addTo(sum: Tally, tally: Tally): void {
+  for (const status of TASK_STATUSES) sum.byStatus[status] += tally.byStatus[status];
+  sum.total += tally.total;
+  sum.open += tally.open;
+  sum.overdue += tally.overdue;
+}
+
+/** Reads only these areas, so it takes no longer in a large project. */
+export async function countTasksIn(
+  db: Db,
+  scope: TaskScope,
+  filter: TaskFilter,
+  areaIds: string[],
+): Promise<Map<string, number>> {
+  const counts = await db.values<[string, number]>(sql`
+    SELECT areaId, count(*) FROM ${taskIndex} INDEXED BY taskIndex_area
+    WHERE ${isIn(taskIndex.areaId, areaIds)} AND ${passesFilter(scope, filter)} GROUP BY areaId`);
+  return new Map(counts);
 }
 
 export function countOpenTasks(db: Db, viewpoint: Viewpoint): Promise<number> {

@@ -65,7 +65,8 @@ export function passesFilter(scope: TaskScope, filter: TaskFilter): SQL | undefi
 
 /** The phone may still hold tasks that an ended substitution gave it. */
 export function isVisible({ project, access }: Viewpoint): SQL | undefined {
-  const inProject = eq(taskIndex.projectId, project.id);
+  // Without `likely`, SQLite takes a project for a few rows, and passes over better indexes.
+  const inProject = sql`likely(${eq(taskIndex.projectId, project.id)})`;
   if (seesWholeSite(access)) return inProject;
   return and(inProject, ne(taskIndex.status, "draft"), isContractedTo(access));
 }

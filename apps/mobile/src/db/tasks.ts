@@ -3,9 +3,10 @@ import { and, count, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Db } from "./database";
 import { getRow, getRows } from "./rows";
 import { taskIndex } from "./schema";
-import { passesFilter, type TaskFilter, type TaskScope } from "./taskFilter";
+import { isFiltering, passesFilter, type TaskFilter, type TaskScope } from "./taskFilter";
 
 const NO_LIMIT = -1;
+const FEW_TASKS = 400;
 
 /** In the order of the area tree, then by number. Drafts without an area come first. */
 export async function listTaskIds(
@@ -14,7 +15,7 @@ export async function listTaskIds(
   filter: TaskFilter,
   limit = NO_LIMIT,
 ): Promise<string[]> {
-  const areaIds = JSON.stringify([null, ...scope.areaTree.keys()]);
+  const areaIds = JSON.stringify(await areasToSearch(db, scope, filter));
   // Going area by area lets SQLite stop at the limit instead of sorting the whole project.
   const found = await db.values<[string]>(sql`
     SELECT ${taskIndex.id} FROM json_each(${areaIds}) AS area
@@ -22,6 +23,21 @@ export async function listTaskIds(
     WHERE ${passesFilter(scope, filter)}
     ORDER BY area.rowid, ${taskIndex.number}, ${taskIndex.key} LIMIT ${limit}`);
   return found.map(([id]) => id);
+}
+
+/** When few tasks pass, an index finds their areas sooner than going through every area does. */
+async function areasToSearch(
+  db: Db,
+  scope: TaskScope,
+  filter: TaskFilter,
+): Promise<(string | null)[]> {
+  const areaIds = [null, ...scope.areaTree.keys()];
+  if (!isFiltering(filter)) return areaIds;
+  const found = await db.values<[string | null]>(sql`
+    SELECT areaId FROM ${taskIndex} WHERE ${passesFilter(scope, filter)} LIMIT ${FEW_TASKS}`);
+  if (found.length === FEW_TASKS) return areaIds;
+  const withTasks = new Set(found.flat());
+  return areaIds.filter((id) => withTasks.has(id));
 }
 
 /** In the order of the ids. */

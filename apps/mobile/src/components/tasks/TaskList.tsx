@@ -1,4 +1,4 @@
-import { formatAreaPath, type Area } from "@plumbmark/shared";
+import { formatAreaPath } from "@plumbmark/shared";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -12,10 +12,10 @@ import { EmptyState, Loading } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
 import { TaskRow } from "./TaskRow";
 import { isFiltering, type TaskFilter } from "../../db/taskFilter";
-import { useTaskCounts, useTaskQuery } from "../../hooks/useTaskQuery";
+import { useTaskQuery } from "../../hooks/useTaskQuery";
 import { useProject } from "../../providers/ProjectProvider";
 import { colours } from "../../theme";
-import { listEntries, type ListEntry } from "./listEntries";
+import { listEntries, type Heading, type ListEntry } from "./listEntries";
 
 const FIRST_PAGE = 40;
 
@@ -37,12 +37,10 @@ export function TaskList({ filter, selection, onSelect, onClearFilter }: TaskLis
   const entries = useTaskQuery(["taskList", filter, limit], (db, scope) =>
     listEntries(db, scope, filter, limit),
   );
-  const counts = useTaskCounts(filter);
 
   useEffect(() => list.current?.scrollToTop(), [filterKey]);
 
-  function heading(path: Area[]): ReactNode {
-    const count = counts?.within[path.at(-1)?.id ?? ""]?.total;
+  function heading({ path, count }: Heading): ReactNode {
     return (
       <SectionHeading
         title={formatAreaPath(path) || t("tasks.noArea")}

@@ -62,6 +62,14 @@ CREATE TABLE `rows` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `rows_id` ON `rows` (`id`,`entity`);--> statement-breakpoint
 CREATE INDEX `rows_project` ON `rows` (`projectId`,`entity`,`rootId`);--> statement-breakpoint
+CREATE INDEX `rows_memberUser` ON `rows` (`projectId`,`entity`,"shown" ->> 'userId') WHERE "rows"."entity" = 'member';--> statement-breakpoint
+CREATE INDEX `rows_memberCompany` ON `rows` (`projectId`,`entity`,"shown" ->> 'companyId') WHERE "rows"."entity" = 'member';--> statement-breakpoint
+CREATE INDEX `rows_deleted` ON `rows` (`projectId`,`entity`) WHERE "rows"."shown" ->> 'deleted';--> statement-breakpoint
+CREATE TABLE `setupRevisions` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `taskIndex` (
 	`key` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -84,7 +92,11 @@ CREATE TABLE `taskIndex` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`);--> statement-breakpoint
+CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`,`status`,`type`,`dueDate`,`responsibleCompanyId`);--> statement-breakpoint
+CREATE INDEX `taskIndex_number` ON `taskIndex` (`number`);--> statement-breakpoint
+CREATE INDEX `taskIndex_company` ON `taskIndex` (`responsibleCompanyId`);--> statement-breakpoint
+CREATE INDEX `taskIndex_member` ON `taskIndex` (`responsibleMemberId`);--> statement-breakpoint
+CREATE INDEX `taskIndex_checklist` ON `taskIndex` (`checklistId`);--> statement-breakpoint
 CREATE INDEX `taskIndex_drawing` ON `taskIndex` (`drawingId`,`createdBy`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `taskIndex_standardText` ON `taskIndex` (`standardTextId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `uploads` (

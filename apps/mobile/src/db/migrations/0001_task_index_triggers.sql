@@ -48,3 +48,18 @@ CREATE TRIGGER taskDropped AFTER DELETE ON rows WHEN old.entity = 'task' BEGIN
   DELETE FROM taskIndex WHERE key = old.key;
   DELETE FROM taskSearch WHERE rowid = old.key;
 END;
+
+CREATE TRIGGER setupAdded AFTER INSERT ON rows WHEN new.entity IN ('area', 'company') BEGIN
+  INSERT INTO setupRevisions (projectId, revision) VALUES (new.projectId, 1)
+  ON CONFLICT DO UPDATE SET revision = revision + 1;
+END;
+
+CREATE TRIGGER setupChanged AFTER UPDATE OF shown ON rows WHEN new.entity IN ('area', 'company') BEGIN
+  INSERT INTO setupRevisions (projectId, revision) VALUES (new.projectId, 1)
+  ON CONFLICT DO UPDATE SET revision = revision + 1;
+END;
+
+CREATE TRIGGER setupDropped AFTER DELETE ON rows WHEN old.entity IN ('area', 'company') BEGIN
+  INSERT INTO setupRevisions (projectId, revision) VALUES (old.projectId, 1)
+  ON CONFLICT DO UPDATE SET revision = revision + 1;
+END;

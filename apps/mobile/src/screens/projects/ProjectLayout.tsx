@@ -1,7 +1,7 @@
 import { router, useFocusEffect, usePathname } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
-import { useCallback, useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { EmptyState, Loading } from "../../components/EmptyState";
@@ -9,7 +9,7 @@ import { Header, HeaderTitle } from "../../components/Header";
 import { ScreenFrame } from "../../components/Screen";
 import { ScreenStack } from "../../components/ScreenStack";
 import { listMemos, writeMemo } from "../../db/memos";
-import { findProjectBasics, lastProjectMemo } from "../../db/projects";
+import { findProjectBasics, lastProjectMemo, type ProjectBasics } from "../../db/projects";
 import { getPull } from "../../db/pulls";
 import { useShowError } from "../../hooks/useAction";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
@@ -21,15 +21,22 @@ import { taskFormMemo } from "../../services/tasks/taskForm";
 
 export function ProjectLayout({ projectId }: { projectId: string }): ReactNode {
   const { sync, user } = useAccount();
+  const shown = useRef<ProjectBasics | null>(null);
   const found = useLocalQuery(
     ["projectBasics", projectId],
     async (db) => {
       const pull = await getPull(db, projectId);
       const isDownloaded = Boolean(pull?.completedAt) && !pull?.isRestarting;
-      return { isDownloaded, basics: await findProjectBasics(db, projectId, user.id) };
+      return {
+        isDownloaded,
+        basics: await findProjectBasics(db, projectId, user.id, shown.current),
+      };
     },
     { topic: "pulls" },
   );
+  useEffect(() => {
+    shown.current = found?.basics ?? null;
+  }, [found]);
   useFocusEffect(useCallback(() => sync.openProject(projectId), [sync, projectId]));
 
   if (!found) return null;
