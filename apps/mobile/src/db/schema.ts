@@ -68,21 +68,33 @@ export const taskIndex = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    // In the list's order. With the last four in it, filtering and counting read nothing else.
+    // In the list's order. With the last five in it, filtering and counting read nothing else.
     index("taskIndex_area").on(
       table.projectId,
       table.areaId,
       table.number,
+      table.key,
       table.status,
       table.type,
       table.dueDate,
       table.responsibleCompanyId,
+      table.responsibleMemberId,
     ),
     index("taskIndex_number").on(table.number),
     index("taskIndex_company").on(table.responsibleCompanyId),
     index("taskIndex_member").on(table.responsibleMemberId),
     index("taskIndex_checklist").on(table.checklistId),
-    index("taskIndex_drawing").on(table.drawingId, table.createdBy, table.createdAt),
+    index("taskIndex_author").on(table.createdBy, table.drawingId, table.createdAt),
+    index("taskIndex_pins").on(
+      table.drawingId,
+      table.projectId,
+      table.key,
+      table.id,
+      table.number,
+      table.status,
+      table.pinX,
+      table.pinY,
+    ),
     index("taskIndex_standardText").on(table.standardTextId, table.createdAt),
   ],
 );

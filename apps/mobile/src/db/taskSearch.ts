@@ -2,26 +2,46 @@ import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import { taskIndex } from "./schema";
 
 const TRIGRAM_LENGTH = 3;
+const TASK_NUMBER = /^#?\d{1,9}$/;
 
 /** Every word is the task's number, or part of its title or description. */
 export function matchesSearch(search: string): SQL | undefined {
-  const words = search.normalize("NFC").split(/[\s\0]+/);
-  return and(...words.filter((word) => word !== "" && word !== "#").map(matchesWord));
+  const words = search
+    .normalize("NFC")
+    .split(/[\s\0]+/)
+    .filter((word) => word !== "" && word !== "#");
+  const plainWords = words.filter(isPlain);
+  return and(
+    plainWords.length > 0 ? sql`${taskIndex.key} IN (${keysWithAll(plainWords)})` : undefined,
+    ...words.filter((word) => !isPlain(word)).map(matchesShortWordOrNumber),
+  );
 }
 
-function matchesWord(word: string): SQL | undefined {
-  const [, digits] = /^#?(\d{1,9})$/.exec(word) ?? [];
-  return or(digits ? eq(taskIndex.number, Number(digits)) : undefined, isInText(word));
+function isPlain(word: string): boolean {
+  return !isShort(word) && !TASK_NUMBER.test(word);
 }
 
-function isInText(word: string): SQL {
-  const letters = [...word];
-  if (letters.length >= TRIGRAM_LENGTH) {
-    const phrase = `"${word.replaceAll('"', '""')}"`;
-    return sql`${taskIndex.key} IN (SELECT rowid FROM taskSearch WHERE text MATCH ${phrase})`;
-  }
-  // Too short for the index, as many Chinese words are. LIKE would fold only ASCII's letter case.
-  const pattern = `*${letters.map(inEitherCase).join("")}*`;
+/** Too short for the index, as many Chinese words are. */
+function isShort(word: string): boolean {
+  return [...word].length < TRIGRAM_LENGTH;
+}
+
+function keysWithAll(words: string[]): SQL {
+  const phrases = words.map((word) => `"${word.replaceAll('"', '""')}"`);
+  return sql`SELECT rowid FROM taskSearch WHERE text MATCH ${phrases.join(" ")}`;
+}
+
+function matchesShortWordOrNumber(word: string): SQL | undefined {
+  if (!TASK_NUMBER.test(word)) return hasShortWord(word);
+  const isItsNumber = eq(taskIndex.number, Number(word.replace("#", "")));
+  if (isShort(word)) return or(isItsNumber, hasShortWord(word));
+  return sql`${taskIndex.key} IN (
+    SELECT key FROM ${taskIndex} WHERE ${isItsNumber} UNION ALL ${keysWithAll([word])})`;
+}
+
+// LIKE would fold only ASCII's letter case.
+function hasShortWord(word: string): SQL {
+  const pattern = `*${[...word].map(inEitherCase).join("")}*`;
   return sql`(SELECT text FROM taskSearch WHERE rowid = ${taskIndex.key}) GLOB ${pattern}`;
 }
 

@@ -16,12 +16,11 @@ export async function listTaskIds(
   limit = NO_LIMIT,
 ): Promise<string[]> {
   const areaIds = JSON.stringify(await areasToSearch(db, scope, filter));
-  // Going area by area lets SQLite stop at the limit instead of sorting the whole project.
+  // The join and the index give the order. With ORDER BY, SQLite would read on past the limit.
   const found = await db.values<[string]>(sql`
     SELECT ${taskIndex.id} FROM json_each(${areaIds}) AS area
     CROSS JOIN ${taskIndex} INDEXED BY taskIndex_area ON ${taskIndex.areaId} IS area.value
-    WHERE ${passesFilter(scope, filter)}
-    ORDER BY area.rowid, ${taskIndex.number}, ${taskIndex.key} LIMIT ${limit}`);
+    WHERE ${passesFilter(scope, filter)} LIMIT ${limit}`);
   return found.map(([id]) => id);
 }
 

@@ -92,12 +92,13 @@ CREATE TABLE `taskIndex` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`,`status`,`type`,`dueDate`,`responsibleCompanyId`);--> statement-breakpoint
+CREATE INDEX `taskIndex_area` ON `taskIndex` (`projectId`,`areaId`,`number`,`key`,`status`,`type`,`dueDate`,`responsibleCompanyId`,`responsibleMemberId`);--> statement-breakpoint
 CREATE INDEX `taskIndex_number` ON `taskIndex` (`number`);--> statement-breakpoint
 CREATE INDEX `taskIndex_company` ON `taskIndex` (`responsibleCompanyId`);--> statement-breakpoint
 CREATE INDEX `taskIndex_member` ON `taskIndex` (`responsibleMemberId`);--> statement-breakpoint
 CREATE INDEX `taskIndex_checklist` ON `taskIndex` (`checklistId`);--> statement-breakpoint
-CREATE INDEX `taskIndex_drawing` ON `taskIndex` (`drawingId`,`createdBy`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `taskIndex_author` ON `taskIndex` (`createdBy`,`drawingId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `taskIndex_pins` ON `taskIndex` (`drawingId`,`projectId`,`key`,`id`,`number`,`status`,`pinX`,`pinY`);--> statement-breakpoint
 CREATE INDEX `taskIndex_standardText` ON `taskIndex` (`standardTextId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `uploads` (
 	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

@@ -33,9 +33,11 @@ function joinWithin(reach: number, pins: TaskPin[], sheet: Size): Cluster[] {
     const x = pin.x * sheet.width;
     const y = pin.y * sheet.height;
     const cell = Math.floor(y / reach) * columns + Math.floor(x / reach);
-    const near = nearCell
-      .get(cell)
-      ?.find((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < reach);
+    const near = nearCell.get(cell)?.find((cluster) => {
+      const across = cluster.x - x;
+      const down = cluster.y - y;
+      return across * across + down * down < reach * reach;
+    });
     if (near) {
       near.pins.push(pin);
       continue;
