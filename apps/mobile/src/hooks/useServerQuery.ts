@@ -6,7 +6,7 @@ import {
 } from "@plumbmark/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { z } from "zod";
+import type { z } from "zod";
 import { useAccount } from "../providers/AccountProvider";
 import { useProject } from "../providers/ProjectProvider";
 import { ApiError } from "../services/http";

@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import type { z } from "zod";
 import { Button } from "../../components/Button";
 import { DeleteButton } from "../../components/DeleteButton";
 import { EmptyState } from "../../components/EmptyState";

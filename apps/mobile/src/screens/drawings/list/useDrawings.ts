@@ -4,12 +4,19 @@ import { useLocalQuery } from "../../../hooks/useLocalQuery";
 import { useProject } from "../../../providers/ProjectProvider";
 import { isModel } from "../../../services/sheets";
 import { isViewable, listDrawings, type DrawingOnPhone } from "./drawingStatus";
+import { useWatchConversions } from "./useWatchConversions";
 
 export function useDrawings(): DrawingOnPhone[] | undefined {
   const { project } = useProject();
-  return useLocalQuery(["drawingsOnPhone", project.id], (db) => listDrawings(db, project.id), {
-    topic: "files",
-  });
+  const drawings = useLocalQuery(
+    ["drawingsOnPhone", project.id],
+    (db) => listDrawings(db, project.id),
+    {
+      topic: "files",
+    },
+  );
+  useWatchConversions(drawings);
+  return drawings;
 }
 
 interface DrawingLinks {
