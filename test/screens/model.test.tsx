@@ -68,7 +68,7 @@ test("a tapped element gives a task linked to its GlobalId", async () => {
   await pageLoads();
 
   await pageSays({ type: "selected", element: wall });
-  await tap("New task on this element");
+  await tap("New task");
   await type("Title", "Wind barrier torn");
   await tap("Save");
 

@@ -11,7 +11,6 @@ export const modelView = {
   elementGone: "This task's element is no longer in the model.",
   allHidden: "Every discipline is switched off",
   tapHint: "Tap an element to select it",
-  newTask: "New task on this element",
   cut: {
     lower: "Cut lower",
     higher: "Cut higher",

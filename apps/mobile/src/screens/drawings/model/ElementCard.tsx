@@ -43,9 +43,9 @@ export function ElementCard({ element, model, onClose }: ElementCardProps): Reac
           </Text>
           <Text variant="meta">{dotted(model.name, areaName(model.areaId))}</Text>
         </View>
+        {mayRecord && <Button label={t("editor.newTitle")} onPress={newTask.run} />}
         <IconButton icon={X} label={t("general.close")} onPress={onClose} />
       </View>
-      {mayRecord && <Button label={t("modelView.newTask")} onPress={newTask.run} />}
     </Card>
   );
 }
