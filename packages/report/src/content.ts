@@ -33,7 +33,7 @@ export interface ReportPhoto {
 }
 
 /** The frame to make a crop in. It prints at about 200 pixels to the inch. */
-export const CROP_FRAME: Size = { width: 600, height: 360 };
+export const CROP_FRAME: Size = { width: 600, height: 320 };
 
 export interface ReportPin {
   caption: string;

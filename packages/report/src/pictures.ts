@@ -39,6 +39,7 @@ function cropSvg({ tiles, pin }: PinCrop, status: TaskStatus): Html {
   const top = pin.y - PIN.height * PIN_SCALE;
   return html`<svg viewBox="0 0 ${CROP_FRAME.width} ${CROP_FRAME.height}">
     ${sheet}
+    <rect class="frame" width="100%" height="100%" />
     <g transform="translate(${left} ${top})">${pinSvg(status, PIN_SCALE)}</g>
   </svg>`;
 }

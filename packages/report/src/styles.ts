@@ -4,9 +4,10 @@ import { PALETTE, type Html } from "@plumbmark/shared";
 export const PAGE_MARGIN = 36;
 
 // Widths are shares of the page, as iOS and Android print a CSS pixel at different sizes.
-// Only small blocks forbid a page break inside them: iOS cuts a tall one off.
+// Only small blocks forbid a page break inside them. Page numbers show where the printer can add them.
 export const STYLES: Html = {
   markup: `
+@page { @bottom-right { content: counter(page) " / " counter(pages); font: 7.5pt sans-serif; } }
 * { margin: 0; box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
@@ -55,7 +56,8 @@ section { padding: 8pt 0; border-top: 0.75pt solid ${PALETTE.inputBorder}; }
 
 figcaption { margin-top: 2pt; font-size: 7.5pt; color: ${PALETTE.secondaryText}; }
 .crop { flex: none; width: 40%; margin-top: 5pt; }
-.crop > svg { display: block; width: 100%; border: 0.75pt solid ${PALETTE.inputBorder}; }
+.crop > svg { display: block; width: 100%; }
+.frame { fill: none; stroke: ${PALETTE.inputBorder}; stroke-width: 5; }
 .photos { display: flex; align-items: flex-start; gap: 1.4%; padding-top: 6pt; }
 .photos figure { width: 32.4%; }
 .marked { position: relative; }

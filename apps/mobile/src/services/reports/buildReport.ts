@@ -87,15 +87,15 @@ export async function buildReport(
       characters: 0,
     };
     await addPiece(batch, piece, pictures);
+    if (signal.aborted) return null;
     const isLast = index === pieces.length - 1;
     if (isLast || isFull(batch)) {
       await print(batch, isLast);
       batch = null;
     }
-    if (signal.aborted) return null;
     onProgress((index + 1) / pieces.length);
   }
-  return { files, missingPictures: pictures.missingCount() };
+  return signal.aborted ? null : { files, missingPictures: pictures.missingCount() };
 }
 
 function splitByPhotos(whole: Piece): Piece[] {

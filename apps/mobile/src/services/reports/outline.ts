@@ -69,13 +69,8 @@ export function captioned(photos: Photo[], { timeZone }: Project): OutlineEntry[
   }));
 }
 
-/** "14 Jan 2027 · Ana Berg" */
-export function describeCreation(
-  { createdAt, createdBy }: SyncedRow,
-  { timeZone }: Project,
-  names: Map<string, string>,
-): string {
-  return dotted(formatDay(dayIn(timeZone, new Date(createdAt))), names.get(createdBy ?? ""));
+export function formatCreationDay({ createdAt }: SyncedRow, { timeZone }: Project): string {
+  return formatDay(dayIn(timeZone, new Date(createdAt)));
 }
 
 export function describePlace({ areaTree }: TaskScope, areaId: string | null): string {

@@ -18,8 +18,8 @@ import { rowLabel } from "../rowLabel";
 import { dotted } from "../wording";
 import {
   captioned,
-  describeCreation,
   describePlace,
+  formatCreationDay,
   nothingChosen,
   readCoverFacts,
   type Outline,
@@ -61,7 +61,8 @@ export async function outlineChecklist(
       facts: [
         ...(await readCoverFacts(db, scope)),
         { label: t("words.field.status"), value: t(`checklists.status.${checklist.status}`) },
-        { label: t("reports.pdf.started"), value: describeCreation(checklist, project, names) },
+        { label: t("reports.pdf.started"), value: formatCreationDay(checklist, project) },
+        { label: t("reports.pdf.startedBy"), value: names.get(checklist.createdBy ?? "") ?? "" },
       ],
       summary: countByResult(findings),
     },

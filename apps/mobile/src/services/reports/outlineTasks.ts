@@ -22,8 +22,8 @@ import { groupBy } from "../groupBy";
 import { dotted, formatPosition } from "../wording";
 import {
   captioned,
-  describeCreation,
   describePlace,
+  formatCreationDay,
   nothingChosen,
   readCoverFacts,
   type Outline,
@@ -101,6 +101,7 @@ function factsOf(task: Task, scope: TaskScope, names: Map<string, string>): Repo
   );
   const isUrgent = isOverdue(task, scope.today);
   const due = dueDate && dotted(formatDay(dueDate), isUrgent && t("reports.pdf.overdue"));
+  const recorded = dotted(formatCreationDay(task, scope.project), names.get(task.createdBy ?? ""));
   const position = lat === null || lng === null ? [] : [formatPosition({ lat, lng })];
   return [
     { label: t("reports.pdf.place"), value: describePlace(scope, task.areaId) || notSet },
@@ -109,7 +110,7 @@ function factsOf(task: Task, scope: TaskScope, names: Map<string, string>): Repo
     { label: t("words.field.dueDate"), value: due ?? notSet, isUrgent },
     { label: t("words.field.type"), value: t(`words.type.${task.type}`) },
     ...Object.entries(task.listValues).map(([label, value]) => ({ label, value })),
-    { label: t("reports.pdf.recorded"), value: describeCreation(task, scope.project, names) },
+    { label: t("reports.pdf.recorded"), value: recorded },
   ];
 }
 

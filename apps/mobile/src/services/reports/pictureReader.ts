@@ -18,6 +18,8 @@ import type { SheetPin } from "./outline";
 // A photo prints 60 mm wide, so this leaves room to zoom in on a screen.
 const PRINTED_LONG_EDGE = 800;
 const PRINTED_QUALITY = 0.7;
+// The server shrinks a logo. One that it has yet to receive may be too large for a page to hold.
+const UNSENT_LOGO_CHARACTERS = 2_000_000;
 
 /** Reads the pictures of one report. What it can't fetch it gives as missing, and counts. */
 export interface PictureReader {
@@ -63,6 +65,11 @@ export function createPictureReader(
 
   return {
     async logo({ id, logoUrl, name }) {
+      const chosenHere = await findUpload(database.db, id);
+      if (chosenHere?.state === "pending") {
+        const source = await inlined(files.uriOf(chosenHere.path));
+        return { source: source.length <= UNSENT_LOGO_CHARACTERS ? source : missing() };
+      }
       if (logoUrl === null) return null;
       const path = await reach(fileOf(id, logoUrl, name));
       return { source: path && (await inlined(files.uriOf(path))) };

@@ -47,6 +47,7 @@ export const reports = {
     responsible: "Responsible",
     recorded: "Recorded",
     started: "Started",
+    startedBy: "Started by",
     notSet: "Not set",
     overdue: "Overdue",
     unanswered: "Not answered",
