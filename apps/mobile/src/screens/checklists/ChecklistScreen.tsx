@@ -43,7 +43,9 @@ function ChecklistPage({ checklist, tasks }: { checklist: Checklist; tasks: Task
   const { areaTree, mayRecord } = useProject();
   const photos = usePhotosOf(checklist.id);
   const answering = useAnswering(checklist.id);
-  const guard = useLeaveGuard(answering.state === "failed");
+  // Leaving waits for a note to be saved, so that a failure still has the text on screen.
+  const beforeLeaving = answering.state === "waiting" ? answering.saveNotes : undefined;
+  const guard = useLeaveGuard(answering.state === "failed", beforeLeaving);
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
   const isEditable = mayRecord && checklist.status === "inProgress";
   const findings = findingsOf(checklist, photos, tasks).map((finding) => ({

@@ -52,7 +52,6 @@ export function useAnswering(checklistId: string): Answering {
 
   const saveUnasked = useEffectEvent(() => void saveNotes().catch(showError));
   useEffect(() => clock.after(TYPING_PAUSE_MS, () => saveUnasked()), [clock, typedNotes]);
-  useEffect(() => () => saveUnasked(), []);
 
   const unsavedState = hasFailed ? "failed" : "waiting";
   return {
