@@ -38,7 +38,7 @@ test("it is hidden when toggled off", async () => {
   await addLayerAndSwitchToMap();
 
   await tap("Layers");
-  fireEvent(await screen.findByRole("switch", { name: "Harbour map" }), "valueChange", false);
+  fireEvent(await screen.findByLabelText("Harbour map"), "valueChange", false);
 
   await waitFor(() => expect(tileLayers()).toEqual([]));
 });

@@ -49,7 +49,7 @@ export function EditLayerSheet({
       <View style={[layout.line, { minHeight: sizes.target }]}>
         <Text style={layout.fill}>{t("mapView.layers.shownAtFirst")}</Text>
         <Switch
-          aria-label={t("mapView.layers.shownAtFirst")}
+          accessibilityLabel={t("mapView.layers.shownAtFirst")}
           value={isVisible}
           onValueChange={setVisible}
         />

@@ -43,7 +43,7 @@ export function LayersPanel({
           onPress={() => layers.toggle(layer)}
           control={
             <Switch
-              aria-label={layer.title}
+              accessibilityLabel={layer.title}
               value={layers.shown.includes(layer)}
               onValueChange={() => layers.toggle(layer)}
               style={{ marginHorizontal: space.m }}
