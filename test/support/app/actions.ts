@@ -41,6 +41,8 @@ export async function layOutViewport() {
 }
 
 export async function longPress(at = { x: 200, y: 300 }) {
+  // A gesture gets the callbacks of the latest render only on the next turn.
+  await new Promise((resolve) => setImmediate(resolve));
   const steps = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...at }));
   await act(async () => fireGestureHandler(getByGestureTestId("longPress"), steps));
 }

@@ -1,12 +1,11 @@
 import { afterEach, jest } from "@jest/globals";
-import { cleanup } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppProviders } from "../../../apps/mobile/src/providers/AppProviders";
 import { nodeDevice } from "../device/nodeDevice";
 import { storeSession } from "../phone";
 
 export type TestDevice = ReturnType<typeof nodeDevice>;
-type DeviceOptions = Omit<Parameters<typeof nodeDevice>[0], "apiUrl">;
+export type DeviceOptions = Omit<Parameters<typeof nodeDevice>[0], "apiUrl">;
 
 /** The real server, or the fake backend. */
 interface Backend {
@@ -15,9 +14,15 @@ interface Backend {
 }
 
 const devices: TestDevice[] = [];
+let running: ReturnType<typeof renderRouter> | undefined;
+
+function closeApp() {
+  running?.unmount();
+  running = undefined;
+}
 
 afterEach(async () => {
-  cleanup();
+  closeApp();
   for (const device of devices.splice(0)) await device.controls.discard();
 });
 
@@ -40,8 +45,8 @@ export async function phoneOf(
 
 /** Starts the app with its real routes, as a tap on its icon or on a link would. */
 export function openApp(device: TestDevice, link = "/") {
-  cleanup();
-  renderRouter("apps/mobile/app", {
+  closeApp();
+  running = renderRouter("apps/mobile/app", {
     initialUrl: link,
     wrapper: ({ children }) => <AppProviders device={device}>{children}</AppProviders>,
   });
@@ -54,6 +59,6 @@ export function openApp(device: TestDevice, link = "/") {
 export async function killApp(backend: Backend, device: TestDevice, options: DeviceOptions = {}) {
   // Closed first, so that nothing gets to tidy up on its way out.
   await device.controls.close();
-  cleanup();
+  closeApp();
   return aPhone(backend, { ...options, folder: device.controls.folder });
 }

@@ -5,7 +5,7 @@ import { aDrawing } from "../builders";
 import { aJpeg } from "../server/files";
 import { create } from "../server/items";
 import type { Person, Site } from "../site";
-import { openApp, phoneOf } from "./openApp";
+import { openApp, phoneOf, type DeviceOptions } from "./openApp";
 import type { RealServer } from "./realServer";
 
 export type RealSite = Awaited<ReturnType<RealServer["aSite"]>>;
@@ -47,8 +47,8 @@ export function aFakeSite() {
   const site = backend.addSite();
   const home = `/projects/${site.project.id}`;
 
-  async function openAs(person: Person, path = "") {
-    const phone = await phoneOf(backend, site[person]);
+  async function openAs(person: Person, path = "", options?: DeviceOptions) {
+    const phone = await phoneOf(backend, site[person], options);
     openApp(phone, home + path);
     return phone;
   }

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState, useTransition, type ReactNode } from "react";
+import { createContext, useEffect, useState, type ReactNode } from "react";
 import { createAuth, type Auth } from "../services/auth";
 import { useDevice } from "./DeviceContext";
 import { useProvided } from "./useProvided";
@@ -12,12 +12,16 @@ export function useAuth(): Auth {
 export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
   const device = useDevice();
   const [auth] = useState(() => createAuth(device));
-  // A transition hands a failure, such as a database that won't open, to the error boundary.
-  const [, startTransition] = useTransition();
+  const [failure, setFailure] = useState<unknown>();
 
   useEffect(() => {
-    startTransition(() => auth.restore().finally(() => device.display.hideSplash()));
+    void auth
+      .restore()
+      .catch(setFailure)
+      .finally(() => device.display.hideSplash());
   }, [auth, device]);
 
+  // For the error boundary: nothing works when the database won't open.
+  if (failure) throw failure;
   return <AuthContext value={auth}>{children}</AuthContext>;
 }

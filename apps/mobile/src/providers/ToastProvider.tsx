@@ -29,7 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           duration={TOAST_DURATION_MS}
           onDismiss={() => setMessage(null)}
           pointerEvents="none"
-          wrapperStyle={[layout.column, { top: insets.top + sizes.row, bottom: undefined }]}
+          wrapperStyle={[layout.column, { top: insets.top + sizes.row, bottom: "auto" }]}
         >
           {message}
         </Snackbar>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Loading } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
@@ -21,7 +21,6 @@ export function TaskListScreen(): ReactNode {
   const { project, home, mayRecord } = useProject();
   const [remembered, setFilter] = useRemembered(taskFilterMemo(project.id, "list"));
   const filter = remembered ?? NO_FILTER;
-  const listedFilter = useDeferredValue(filter);
   const [selection, setSelection] = useState<string[] | null>(null);
   const newTask = useAction(useNewTask());
 
@@ -63,7 +62,7 @@ export function TaskListScreen(): ReactNode {
         <Loading />
       ) : (
         <TaskList
-          filter={listedFilter}
+          filter={filter}
           selection={selection}
           onSelect={setSelection}
           onClearFilter={() => setFilter(NO_FILTER)}
