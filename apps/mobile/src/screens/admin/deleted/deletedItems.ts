@@ -1,10 +1,11 @@
 import { t, type EntityName, type EntityRow, type HistoryEntry } from "@plumbmark/shared";
-import { eq } from "drizzle-orm";
-import type { Db } from "../../../db/database";
-import { listRestorable } from "../../../db/deletedRows";
+import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { isIn, type Db } from "../../../db/database";
+import { listRestorable, type DeletedRow } from "../../../db/deletedRows";
 import { listOutbox } from "../../../db/outbox";
 import type { Viewpoint } from "../../../db/projects";
 import { findNames, listRows, shownField } from "../../../db/rows";
+import { rows } from "../../../db/schema";
 import { rowLabel } from "../../../services/rowLabel";
 
 export interface DeletedItem {
@@ -23,7 +24,10 @@ type NameOf = (id: string) => string;
 /** What a person may restore, the latest deletion first. */
 export async function listDeletedItems(db: Db, viewpoint: Viewpoint): Promise<DeletedItem[]> {
   const restorable = await listRestorable(db, viewpoint);
-  const deletions = await listDeletions(db, viewpoint);
+  const deletions = [
+    ...(await listRecordedDeletions(db, viewpoint.project.id, restorable)),
+    ...(await listUnsentDeletions(db, viewpoint.access.memberId)),
+  ];
   const latest = new Map(deletions.map((deletion) => [deletion.entityId, deletion]));
   const names = await findNames(db, [
     ...deletions.flatMap(({ actorId, onBehalfOfId }) => [actorId, onBehalfOfId ?? actorId]),
@@ -47,23 +51,23 @@ export async function listDeletedItems(db: Db, viewpoint: Viewpoint): Promise<De
     .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
 }
 
-/** Oldest first. Those that this phone has yet to send have no history, and come last. */
-async function listDeletions(db: Db, { project, access }: Viewpoint): Promise<Deletion[]> {
-  const recorded = await listRows(
-    db,
-    project.id,
-    "historyEntry",
-    eq(shownField("action"), "delete"),
-  );
-  const unsent = (await listOutbox(db, "waiting"))
+/** Each row's, oldest first. Two queries, so that neither reads the whole project's history. */
+async function listRecordedDeletions(
+  db: Db,
+  projectId: string,
+  deleted: DeletedRow[],
+): Promise<Deletion[]> {
+  const rootIds = deleted.map(({ subject: { row } }) => row.rootId ?? row.id);
+  const among = (condition: SQL): Promise<Deletion[]> =>
+    listRows(db, projectId, "historyEntry", and(condition, eq(shownField("action"), "delete")));
+  return [...(await among(isNull(rows.rootId))), ...(await among(isIn(rows.rootId, rootIds)))];
+}
+
+/** What this phone has yet to send has no history. */
+async function listUnsentDeletions(db: Db, actorId: string): Promise<Deletion[]> {
+  return (await listOutbox(db, "waiting"))
     .filter(({ op }) => op === "delete")
-    .map(({ entityId, editedAt }) => ({
-      entityId,
-      actorId: access.memberId,
-      onBehalfOfId: null,
-      at: editedAt,
-    }));
-  return [...recorded, ...unsent];
+    .map(({ entityId, editedAt }) => ({ entityId, actorId, onBehalfOfId: null, at: editedAt }));
 }
 
 function peopleIn({ entity, row }: EntityRow): string[] {
