@@ -29,8 +29,16 @@ test("an arrow's head is where the finger lifted", () => {
   );
 });
 
-test("a line is as thick, for its size, on a small copy as on the photo", () => {
-  expect(layOutMarkup([], { width: 120, height: 60 }).inkWidth).toBe(1);
+test("a line's width goes by the photo's long side", () => {
+  expect(layOutMarkup([], size).inkWidth).toBe(10);
+});
+
+test("a line stays visible on a thumbnail", () => {
+  expect(layOutMarkup([], { width: 60, height: 45 }).inkWidth).toBe(1.5);
+});
+
+test("text on a thumbnail covers no more of it than on the photo", () => {
+  expect(layOutMarkup([], { width: 60, height: 45 }).fontSize).toBe(2.75);
 });
 
 test("a label's text can't become part of the SVG", () => {

@@ -16,16 +16,18 @@ export interface MarkupDrawing {
 }
 
 const ARROW_HEAD_ANGLE = Math.PI / 6;
+const THINNEST_INK = 1.5;
 
 export function layOutMarkup(shapes: MarkupShape[], size: Size): MarkupDrawing {
-  const inkWidth = Math.max(size.width, size.height) / 120;
+  const unit = Math.max(size.width, size.height) / 120;
+  const inkWidth = Math.max(unit, THINNEST_INK);
   const place = ([x, y]: MarkupPoint): Point => ({ x: x * size.width, y: y * size.height });
   const drawing: MarkupDrawing = {
     paths: [],
     labels: [],
     inkWidth,
     edgeWidth: inkWidth * 1.8,
-    fontSize: inkWidth * 5.5,
+    fontSize: unit * 5.5,
   };
 
   for (const shape of shapes) {
@@ -33,7 +35,7 @@ export function layOutMarkup(shapes: MarkupShape[], size: Size): MarkupDrawing {
     if (shape.tool === "circle")
       drawing.paths.push(circlePath(place(shape.centre), place(shape.edge)));
     if (shape.tool === "arrow")
-      drawing.paths.push(arrowPath(place(shape.from), place(shape.to), inkWidth * 6));
+      drawing.paths.push(arrowPath(place(shape.from), place(shape.to), unit * 6));
     if (shape.tool === "text") drawing.labels.push({ ...place(shape.at), text: shape.text });
   }
   return drawing;
