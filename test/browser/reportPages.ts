@@ -24,12 +24,19 @@ export async function printAndRead(browser: Browser, html: string) {
   pdfium.HEAPU8.set(pdf, address);
   const document = engine.FPDF_LoadMemDocument(address, pdf.length, "");
 
+  // PDFium guesses where lines end, and takes a tall block for vertical writing. Baselines tell.
   function textOf(page: number): string {
-    const textPage = engine.FPDFText_LoadPage(page);
-    const length = engine.FPDFText_CountChars(textPage);
-    const buffer = pdfium.wasmExports.malloc((length + 1) * 2);
-    engine.FPDFText_GetText(textPage, 0, length, buffer);
-    return pdfium.UTF16ToString(buffer).replaceAll("\r\n", "\n");
+    const letters = engine.FPDFText_LoadPage(page);
+    const [x, y] = [pdfium.wasmExports.malloc(8), pdfium.wasmExports.malloc(8)];
+    const lines = new Map<number, string>();
+    for (let index = 0; index < engine.FPDFText_CountChars(letters); index++) {
+      if (engine.FPDFText_IsGenerated(letters, index)) continue;
+      engine.FPDFText_GetCharOrigin(letters, index, x, y);
+      const baseline = Math.round(pdfium.getValue(y, "double"));
+      const letter = String.fromCodePoint(engine.FPDFText_GetUnicode(letters, index));
+      lines.set(baseline, (lines.get(baseline) ?? "") + letter);
+    }
+    return [...lines.values()].join("\n");
   }
 
   return Array.from({ length: engine.FPDF_GetPageCount(document) }, (_, index) => {
