@@ -6,6 +6,7 @@ import { fillInChecklists } from "./checklists";
 import { writeDailyLogs } from "./dailyLogs";
 import { addMapLayers } from "./mapLayers";
 import { addModels } from "./models";
+import { completeDetails } from "./projectDetails";
 import { recordSnags } from "./snags";
 import { gatherTeam } from "./team";
 import { addWalk } from "./walk";
@@ -20,6 +21,7 @@ export async function loadDemoOnce(
 
   console.log("Loading the demo project…");
   const team = await gatherTeam(server, sink);
+  await completeDetails(team);
   const building = await raiseBuilding(team.admin);
   await recordSnags(team, building);
   await fillInChecklists(team, building);

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { pushResponseSchema, sessionResponseSchema } from "@plumbmark/shared";
-import type { EntityName, Fields, FileEntity, MovePayload, PushItem } from "@plumbmark/shared";
+import type {
+  EntityName,
+  Fields,
+  FileEntity,
+  MovePayload,
+  PushItem,
+  UpdatePayload,
+} from "@plumbmark/shared";
 import { DEMO_PASSWORD } from "./logins";
 
 export const PROJECT_ID = "0a4b0c55-7d1e-4a52-9b63-5f2d8c1e7a01";
@@ -77,4 +84,8 @@ export function create<E extends EntityName>(
 
 export function move(created: PushItem, payload: MovePayload, editedAt: string): PushItem {
   return { ...created, id: randomUUID(), op: "statusChange", payload, editedAt };
+}
+
+export function update(entity: EntityName, entityId: string, payload: UpdatePayload): PushItem {
+  return { id: randomUUID(), entity, entityId, op: "update", payload, editedAt: daysAgo(0) };
 }

@@ -1,5 +1,7 @@
-import { afterEach, jest } from "@jest/globals";
-import { renderRouter } from "expo-router/testing-library";
+import { afterEach } from "@jest/globals";
+import { render } from "@testing-library/react-native";
+import { getMockContext } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
 import { AppProviders } from "../../../apps/mobile/src/providers/AppProviders";
 import { nodeDevice } from "../device/nodeDevice";
 import { storeSession } from "../phone";
@@ -14,7 +16,7 @@ interface Backend {
 }
 
 const devices: TestDevice[] = [];
-let running: ReturnType<typeof renderRouter> | undefined;
+let running: ReturnType<typeof render> | undefined;
 
 function closeApp() {
   running?.unmount();
@@ -46,11 +48,12 @@ export async function phoneOf(
 /** Starts the app with its real routes, as a tap on its icon or on a link would. */
 export function openApp(device: TestDevice, link = "/") {
   closeApp();
-  running = renderRouter("apps/mobile/app", {
-    initialUrl: link,
-    wrapper: ({ children }) => <AppProviders device={device}>{children}</AppProviders>,
-  });
-  jest.useRealTimers();
+  // Not renderRouter: it starts the app on fake timers, and what waits on those never goes on.
+  running = render(
+    <AppProviders device={device}>
+      <ExpoRoot context={getMockContext("apps/mobile/app")} location={link} />
+    </AppProviders>,
+  );
   // SQLite and the server answer when they will, so React can't expect each update inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 }
