@@ -54,7 +54,10 @@ async function listHeadings(
   const groups = paths.map((path, index) => {
     if (index > 0 && path.at(-1) === paths[index - 1]?.at(-1)) return null;
     const node = scope.areaTree.get(path.at(-1)?.id ?? "");
-    return { path, areaIds: node ? areaIdsWithin(node) : [] };
+    // A building's floors have headings of their own.
+    const isListedHere = (id: string): boolean =>
+      groupPath(scope.areaTree, id).length === path.length;
+    return { path, areaIds: node ? areaIdsWithin(node).filter(isListedHere) : [] };
   });
 
   const shownAreaIds = groups.flatMap((group) => group?.areaIds ?? []);

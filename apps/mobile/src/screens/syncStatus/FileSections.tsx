@@ -20,10 +20,10 @@ import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useSignal } from "../../hooks/useSignal";
 import { useUnsentWork } from "../../hooks/useUnsentWork";
 import { useAccount } from "../../providers/AccountProvider";
+import { abandonUpload } from "../../services/abandonUpload";
 import type { Signal } from "../../services/signal";
 import { dotted } from "../../services/wording";
 import type { TransferProgress } from "../../sync/context";
-import { discardUpload } from "../../sync/refusedWork";
 import { colours, tones } from "../../theme";
 import { Section } from "./Section";
 
@@ -84,7 +84,7 @@ export function FailedUploads(): ReactNode {
           title={t("sync.discardFileTitle")}
           text={t("sync.discardFileText")}
           confirmLabel={t("sync.discardForGood")}
-          onConfirm={() => discardUpload(account, discarding)}
+          onConfirm={() => abandonUpload(account, discarding)}
           onClose={() => setDiscarding(null)}
         />
       )}
