@@ -1,3 +1,4 @@
+export { isFullDownload } from "./cursor";
 export * from "./fileOwner";
 export { judgeItem, type Verdict } from "./judgeItem";
 export * from "./judgePush";
@@ -11,3 +12,4 @@ export * from "./retry";
 export { unansweredItems } from "./rules/checklist";
 export { isHandedOver } from "./rules/task";
 export { stampRows } from "./stamping";
+export * from "./timeOrderedId";

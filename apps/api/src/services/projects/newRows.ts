@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { Account } from "@plumbmark/db";
-import type { Member, SyncedRow } from "@plumbmark/shared";
+import { timeOrderedId, type Member, type SyncedRow } from "@plumbmark/shared";
 import type { ProjectView } from "./transactions";
 
 /** What every row that the server makes begins with. */
 export function newServerRow({ projectId, now }: ProjectView): SyncedRow {
   return {
-    id: randomUUID(),
+    id: timeOrderedId(randomUUID(), now),
     projectId,
     rootEntity: null,
     rootId: null,

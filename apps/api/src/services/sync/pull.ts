@@ -1,5 +1,11 @@
 import { tables } from "@plumbmark/db";
-import { notFound, readPage, type PullQuery, type PullResponse } from "@plumbmark/shared";
+import {
+  isFullDownload,
+  notFound,
+  readPage,
+  type PullQuery,
+  type PullResponse,
+} from "@plumbmark/shared";
 import { and, eq, sql } from "drizzle-orm";
 import type { Dependencies } from "../../dependencies";
 import { readProject } from "../projects/transactions";
@@ -10,7 +16,18 @@ const { installation, member, projectCounter } = tables;
 // give the installation a new id.
 const databaseId = sql<string>`(select left(md5(id::text || tableoid), 16) from ${installation})`;
 
+/** A project's full pages take turns, so that a crew's first morning doesn't slow anyone's polls. */
 export function pull(
+  dependencies: Dependencies,
+  userId: string,
+  query: PullQuery,
+): Promise<PullResponse> {
+  const read = (): Promise<PullResponse> => readPageOf(dependencies, userId, query);
+  if (!isFullDownload(query.since)) return read();
+  return dependencies.turns(`download ${query.projectId}`, 1, read);
+}
+
+function readPageOf(
   dependencies: Dependencies,
   userId: string,
   query: PullQuery,

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { insertMany, pushSource, tables } from "@plumbmark/db";
-import { judgePush, type EntityRow, type PushRequest, type PushResponse } from "@plumbmark/shared";
+import {
+  judgePush,
+  timeOrderedId,
+  type EntityRow,
+  type PushRequest,
+  type PushResponse,
+} from "@plumbmark/shared";
 import type { Dependencies } from "../../dependencies";
 import { refreshModelSet } from "../drawings/modelSet";
 import { queueChangeMails } from "../mail/queueChangeMails";
@@ -20,7 +26,7 @@ export function push(
       memberId,
       now,
       lastTaskNumber: counters.lastTaskNumber,
-      newId: randomUUID,
+      newId: () => timeOrderedId(randomUUID(), now),
     });
 
     counters.lastTaskNumber = judged.lastTaskNumber;

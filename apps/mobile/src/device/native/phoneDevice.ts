@@ -1,3 +1,4 @@
+import { timeOrderedId } from "@plumbmark/shared";
 import { randomUUID } from "expo-crypto";
 import { getCalendars } from "expo-localization";
 import { Linking, Platform } from "react-native";
@@ -32,7 +33,7 @@ export function phoneDevice(): Device {
     apiUrl,
     appVersion,
     clock,
-    newId: randomUUID,
+    newId: () => timeOrderedId(randomUUID(), new Date()),
     timeZone: () => getCalendars()[0].timeZone ?? "UTC",
     appState,
     display: holdDisplay(),
