@@ -24,9 +24,10 @@ async function interruptedBy(mishap: Mishap) {
   await supervisor.upload("photo", (await supervisor.save(photographing(task))).id, tinyJpeg());
   const device = aDevice(backend, { clock: manualClock(NOW) });
   await storeTokens(device, await backend.sessionOf(site.viewer));
-  backend.beforeNext("GET /sync/pull", () =>
-    backend.beforeNext("GET /sync/pull", () => device.controls[mishap](true, { silently: true })),
-  );
+  const beforeNextPage = (happen: () => unknown) => backend.beforeNext("GET /sync/pull", happen);
+  const strike = () => device.controls[mishap](true, { silently: true });
+  // The first page has been stored by the time that the third is asked for.
+  beforeNextPage(() => beforeNextPage(() => beforeNextPage(strike)));
   const phone = await startApp(device, site.project.id);
   await phone.settled();
 

@@ -156,15 +156,29 @@ test("a request that hangs is given up after 45 s", async () => {
   expect(phone.problem()).toBe("offline");
 });
 
-test("a task saved during a long download is sent before the next page", async () => {
+test("a task saved during a long download doesn't wait for its last page", async () => {
   const { backend, phone, site } = await phoneOnFake("supervisor", { pageSize: 1 });
-  backend.put("task", site.aTask());
-  backend.put("task", site.aTask());
+  for (let count = 0; count < 5; count++) backend.put("task", site.aTask());
   backend.beforeNext("GET /sync/pull", () => phone.recordTask(site.taskFields));
 
   await phone.sync();
 
-  expect(backend.requests[1].route).toBe("POST /sync/push");
+  expect(backend.requests[2].route).toBe("POST /sync/push");
+});
+
+test("a page that was fetched ahead doesn't undo a change that was pushed meanwhile", async () => {
+  const { backend, phone, site, task } = await phoneOnFake("supervisor", { pageSize: 1 });
+  backend.put("task", site.aTask());
+  backend.put("task", { ...task, dueDate: "2027-04-01" });
+  backend.setMode(async () => {
+    const pulls = backend.requestsTo("GET /sync/pull").length;
+    if (pulls === 1) await phone.updateTask(task, { title: "Mine" });
+    return pulls > 2 ? "offline" : "normal";
+  }, "GET /sync/pull");
+
+  await phone.sync();
+
+  expect(await phone.row("task", task.id)).toMatchObject({ title: "Mine" });
 });
 
 test("unsent work in a project that isn't open is sent too", async () => {

@@ -6,7 +6,7 @@ import { createSignal, type Signal } from "../services/signal";
 import type { SyncContext } from "./context";
 import { oneAtATime } from "./oneAtATime";
 import { problemOf, type SyncProblem } from "./problems";
-import { pullPage } from "./pull";
+import { pullPage, type FetchedPage } from "./pull";
 import { pushWaiting } from "./push";
 import { createTransfers, type Transfers } from "./transfers";
 
@@ -48,13 +48,16 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   });
 
   async function syncProject(projectId: string): Promise<void> {
-    for (let more = true; more;) {
+    let next: Promise<FetchedPage> | null = null;
+    do {
       // Before every page, so that a saved task never waits for a long download.
-      await pushWaiting(context, projectId);
-      const page = await pullPage(context, projectId);
+      const hasPushed = await pushWaiting(context, projectId);
+      // A page from before the push would lay older rows over the push's answer.
+      if (hasPushed) next = null;
+      const page = await pullPage(context, projectId, next);
       transfers.notePage(page);
-      more = page.more;
-    }
+      next = page.next;
+    } while (next);
   }
 
   async function syncProjects(): Promise<void> {

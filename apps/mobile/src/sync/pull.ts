@@ -7,21 +7,31 @@ import type { SyncContext } from "./context";
 import { replayWaiting } from "./replay";
 import { dropHiddenTasks, dropStale, markAllStale, storeServerRows } from "./serverRows";
 
+export interface FetchedPage {
+  page: PullResponse;
+  phoneTime: Date;
+}
+
 export interface PulledPage {
-  more: boolean;
+  /** The page after this one, if there is one. It has been on its way while this one was stored. */
+  next: Promise<FetchedPage> | null;
   hasNews: boolean;
   /** Rows may have left the phone. */
   hasDropped: boolean;
 }
 
-/** Fetches the next page, and stores it together with its cursor. */
+/** Fetches the next page, unless it is on its way, and stores it together with its cursor. */
 export async function pullPage(
-  { api, database, device }: SyncContext,
+  context: SyncContext,
   projectId: string,
+  onItsWay: Promise<FetchedPage> | null,
 ): Promise<PulledPage> {
+  const { database } = context;
   const last = await getPull(database.db, projectId);
-  const page = await api.pull(projectId, last?.cursor);
-  const phoneTime = device.clock.now();
+  const { page, phoneTime } = await (onItsWay ?? fetchPage(context, projectId, last?.cursor));
+  const next = page.more ? fetchPage(context, projectId, page.cursor) : null;
+  // Its failure matters only if the caller comes back for it.
+  void Promise.allSettled([next]);
 
   const isRestarting = page.restart || last?.isRestarting === true;
   const endsRestart = isRestarting && !page.more;
@@ -43,7 +53,16 @@ export async function pullPage(
     if (hasNews) await replayWaiting(tx);
     await tx.insert(pulls).values(pull).onConflictDoUpdate({ target: pulls.projectId, set: pull });
   });
-  return { more: page.more, hasNews, hasDropped };
+  return { next, hasNews, hasDropped };
+}
+
+async function fetchPage(
+  { api, device }: SyncContext,
+  projectId: string,
+  cursor: string | undefined,
+): Promise<FetchedPage> {
+  const page = await api.pull(projectId, cursor);
+  return { page, phoneTime: device.clock.now() };
 }
 
 async function storePage(tx: Db, projectId: string, page: PullResponse): Promise<void> {

@@ -15,15 +15,17 @@ interface Answered {
   result: PushResult;
 }
 
-/** Sends a project's outbox, oldest first, until no item is waiting. */
-export async function pushWaiting(context: SyncContext, projectId: string): Promise<void> {
+/** Sends a project's outbox, oldest first, until no item is waiting. False if none was. */
+export async function pushWaiting(context: SyncContext, projectId: string): Promise<boolean> {
   const { database } = context;
   let batch = await nextBatch(database.db, projectId);
+  const hasItems = batch.length > 0;
   while (batch.length > 0) {
     const answered = await send(context, projectId, batch);
     await database.write("rows", (tx) => storeResults(tx, projectId, answered));
     batch = await nextBatch(database.db, projectId);
   }
+  return hasItems;
 }
 
 async function nextBatch(db: Db, projectId: string): Promise<PushItem[]> {
