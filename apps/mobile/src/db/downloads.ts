@@ -21,13 +21,17 @@ export function copyOf(photo: Photo, size: "small" | "full"): Download | null {
 
 /** Notes the files of newly pulled rows that the phone fetches unasked. */
 export async function wantFilesOf(tx: Db, pulled: RowsByEntity): Promise<void> {
-  const { drawing = [], mapLayer = [], project = [], photo = [] } = pulled;
+  const { drawing = [], mapLayer = [], project = [], photo = [], task = [] } = pulled;
+  await wantPhotosOf(tx, [
+    ...task.map(({ id }) => id),
+    ...photo.flatMap(({ rootId }) => rootId ?? []),
+  ]);
+
   const wanted = [
     ...drawing.map((sheet) => tilesOf(sheet)),
     ...drawing.map((model) => fileOf(model.id, model.modelUrl, model.name)),
     ...mapLayer.map((layer) => fileOf(layer.id, layer.geoJsonUrl, layer.title)),
     ...project.map(({ id, logoUrl, name }) => fileOf(id, logoUrl, name)),
-    ...photo.filter(({ rootEntity }) => rootEntity === "task").map((row) => copyOf(row, "small")),
   ].filter((download) => download !== null);
   if (wanted.length === 0) return;
 
@@ -37,6 +41,21 @@ export async function wantFilesOf(tx: Db, pulled: RowsByEntity): Promise<void> {
     FROM json_each(${JSON.stringify(wanted)})`);
 }
 
+// Every sync with news looks through all that is noted, so photos that aren't wanted stay out.
+async function wantPhotosOf(tx: Db, taskIds: string[]): Promise<void> {
+  if (taskIds.length === 0) return;
+  await tx.run(sql`
+    INSERT OR IGNORE INTO ${downloads} (url, kind, entityId, label, taskId)
+    SELECT photo.shown ->> 'smallUrl' AS url, 'photo', photo.id, '', task.id
+    FROM ${rows} AS task
+    CROSS JOIN ${taskIndex} ON ${taskIndex.key} = task.key AND ${isUnclosed}
+    CROSS JOIN ${rows} AS photo
+      ON (photo.projectId, photo.entity, photo.rootId) = (task.projectId, 'photo', task.id)
+    WHERE ${isIn(sql`task.id`, taskIds)} AND url IS NOT NULL
+      AND photo.id NOT IN (SELECT entityId FROM ${uploads})`);
+}
+
+const isUnclosed = sql`${taskIndex.status} <> 'closed'`;
 const currentAddresses = ["tilesUrl", "modelUrl", "geoJsonUrl", "logoUrl", "smallUrl"].map(
   shownField,
 );
@@ -46,12 +65,11 @@ const isCurrent = sql`EXISTS (
   WHERE ${rows.id} = ${downloads.entityId} AND ${isLive} AND ${downloads.url} IN ${currentAddresses})`;
 const isOfUnclosedTask = sql`EXISTS (
   SELECT 1 FROM ${rows} JOIN ${taskIndex} ON ${taskIndex.key} = ${rows.key}
-  WHERE ${rows.id} = ${downloads.taskId} AND ${taskIndex.status} <> 'closed')`;
-const isTakenHere = sql`EXISTS (SELECT 1 FROM ${uploads} WHERE ${uploads.entityId} = ${downloads.entityId})`;
+  WHERE ${rows.id} = ${downloads.taskId} AND ${isUnclosed})`;
 const isPhoto = eq(downloads.kind, "photo");
 const isWanted = and(
   eq(downloads.isDone, false),
-  sql`(NOT ${isPhoto} OR (${isOfUnclosedTask} AND NOT ${isTakenHere}))`,
+  sql`(NOT ${isPhoto} OR ${isOfUnclosedTask})`,
   isCurrent,
 );
 

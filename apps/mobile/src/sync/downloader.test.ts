@@ -78,6 +78,17 @@ test("the photo of a closed task waits until it is opened", async () => {
   expect(await isDownloaded()).toBe(false);
 });
 
+test("the photo of a reopened task comes unasked", async () => {
+  const { backend, phone, task, isDownloaded } = await withNewPhoto();
+  backend.put("task", { ...task, status: "closed" });
+  await phone.sync();
+
+  backend.put("task", { ...task, status: "open" });
+  await phone.sync();
+
+  expect(await isDownloaded()).toBe(true);
+});
+
 test("a photo that was taken on this phone isn't fetched back", async () => {
   const { backend, phone, task } = await phoneOnFake();
 
