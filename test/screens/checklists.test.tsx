@@ -34,6 +34,14 @@ test("an admin makes a template from pasted lines", async () => {
   );
 });
 
+test("no second task is offered while a colleague's is still a draft", async () => {
+  const { openAs, path } = aSiteWithChecklist({ answers: [{ ...SEALANT_NOT_OK, taskId: anId() }] });
+
+  await openAs("supervisor", path);
+
+  expect(await see("A colleague has a draft task for this.")).toBeOnTheScreen();
+});
+
 test("the finish button says how many answers it lacks", async () => {
   const { openAs, path } = aSiteWithChecklist();
   await openAs("supervisor", path);

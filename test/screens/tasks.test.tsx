@@ -79,6 +79,14 @@ describe("the task list", () => {
     );
   });
 
+  test("offers to open only the selected drafts that are complete", async () => {
+    await listOf({ status: "draft" }, { status: "draft", responsibleCompanyId: null });
+
+    await tap("Select tasks", "Select all", "With 2 tasks…");
+
+    expect(await see("1 of 2 can be moved there")).toBeOnTheScreen();
+  });
+
   test("is opened from the overview with that count's filter", async () => {
     await listOf({ title: "Cracked tile" }, { title: "Late paint", dueDate: "2020-01-01" });
 

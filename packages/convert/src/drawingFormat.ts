@@ -2,9 +2,8 @@ import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import { t } from "@plumbmark/shared/texts";
 import { fileTypeFromFile } from "file-type";
+import type { DrawingFormat } from "@plumbmark/shared";
 import { UnusableFile } from "./conversion";
-
-export type DrawingFormat = "pdf" | "jpg" | "png" | "dwg" | "ifc" | "rvt";
 
 const HEAD_BYTES = 1024;
 const DXF_START = /^\s*0\s+SECTION\s+2\s|^AutoCAD Binary DXF/m;

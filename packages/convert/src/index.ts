@@ -1,3 +1,3 @@
-export { CONVERSION_TIME_LIMIT_MS, convertInChild } from "./child/convertInChild";
+export { convertInChild } from "./child/convertInChild";
 export type { Conversion, ConversionJob, Sheet } from "./conversion";
 export { TILE_FORMATS } from "./sheets/tileFormats";

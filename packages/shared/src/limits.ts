@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** What the app and the server both hold input to. docs/limits.md lists them for people. */
 export const LIMITS = {

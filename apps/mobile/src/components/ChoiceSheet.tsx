@@ -1,11 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { matches } from "../services/matches";
-import { colours, layout, sizes, space } from "../theme";
-import { SearchField } from "./fields/SearchField";
+import { colours, layout, sizes } from "../theme";
 import { Row } from "./Row";
+import { SearchBar } from "./SearchBar";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
@@ -47,9 +46,7 @@ export function ChoiceSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose} holdsRows>
       {choices.length >= SEARCHABLE_FROM && (
-        <View style={[layout.line, styles.search]}>
-          <SearchField label={t("general.search")} value={search} onChange={setSearch} />
-        </View>
+        <SearchBar label={t("general.search")} value={search} onChange={setSearch} />
       )}
       {found.slice(0, MOST_SHOWN).map(({ value, label, detail, depth }, index) => (
         <Row
@@ -72,7 +69,3 @@ export function ChoiceSheet<Value>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingBottom: space.s },
-});

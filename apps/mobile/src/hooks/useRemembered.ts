@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { readMemo, writeMemo, type Memo } from "../db/memos";
 import { useAccount } from "../providers/AccountProvider";
 import { useShowError } from "./useAction";
@@ -15,14 +15,20 @@ export function useRemembered<Value>({
   const { db } = useAccount().database;
   const showError = useShowError();
   const [value, setValue] = useState<Value | null>();
+  const isNewerThanRead = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      readMemo(db, { key, schema }).then(setValue, showError);
+      isNewerThanRead.current = false;
+      readMemo(db, { key, schema }).then((stored) => {
+        // A busy database may answer after the person has begun to type.
+        if (!isNewerThanRead.current) setValue(stored);
+      }, showError);
     }, [db, key, schema, showError]),
   );
 
   function remember(next: Value): void {
+    isNewerThanRead.current = true;
     setValue(next);
     writeMemo(db, { key, schema }, next).catch(showError);
   }

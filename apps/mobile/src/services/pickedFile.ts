@@ -1,8 +1,6 @@
-import { MAX_FILE_BYTES, Refusal, t, type FileEntity } from "@plumbmark/shared";
+import { MAX_FILE_BYTES, MEGABYTE, Refusal, t, type FileEntity } from "@plumbmark/shared";
 import type { PickedFile } from "../device";
 import type { Account } from "./account";
-
-const MEGABYTE = 1024 * 1024;
 const EXTENSION = /\.([a-z][a-z\d]{1,6})$/i;
 
 /** "Floor 2.03.PDF" gives "Floor 2.03" and "pdf". */

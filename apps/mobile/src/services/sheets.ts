@@ -4,6 +4,15 @@ export function isModel({ format }: Drawing): boolean {
   return format === "ifc" || format === "rvt";
 }
 
+/** Whether an area is the drawing's own, or lies under it. */
+export function isShownOn(
+  drawing: Drawing,
+  areaTree: AreaTree,
+  areaId: string | null | undefined,
+): boolean {
+  return areaTree.get(areaId ?? "")?.path.some((area) => area.id === drawing.areaId) ?? false;
+}
+
 /** An area's first sheet that can be opened. A flat with none of its own uses its floor's. */
 export function nearestSheet(
   drawings: Drawing[],

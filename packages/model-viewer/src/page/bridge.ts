@@ -16,8 +16,7 @@ export function obeyApp(run: (command: PageCommand) => Promise<void> | void): vo
   const enqueue = ({ data }: MessageEvent<string>): void => {
     queue = queue.then(() => run(JSON.parse(data))).catch(giveUp);
   };
-  // Android sends the event to the document without bubbling, so catch it on its way down.
-  window.addEventListener("message", enqueue, { capture: true });
+  window.addEventListener("message", enqueue);
 }
 
 export function giveUp(error: unknown): void {

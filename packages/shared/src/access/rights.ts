@@ -37,6 +37,13 @@ export function can(access: Access, attempt: Attempt): boolean {
   return grantFor(access, attempt) !== undefined;
 }
 
+/** Whether a person may add comments and photos to a task. */
+export function canComment(access: Access, task: Task): boolean {
+  return access.grants.some(
+    (grant) => grant.role !== "viewer" && grantSees(grant, access, { entity: "task", row: task }),
+  );
+}
+
 /** The statuses that a person may move a task to. */
 export function allowedMoves(access: Access, task: Task): TaskStatus[] {
   const root: RootRow = { entity: "task", row: task };

@@ -20,7 +20,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 
 // The code is any text, so that an older app can still read a newer server's message.
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** A rule said no. The message is for the person who asked. */
 export class Refusal extends Error {

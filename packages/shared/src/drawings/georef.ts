@@ -7,7 +7,7 @@ export interface LatLng {
 }
 
 /** A GPS position places a task only if it is at least this accurate. */
-export const WORST_ACCURACY_METRES = 30;
+const WORST_ACCURACY_METRES = 30;
 
 export function isAccurate({ accuracy }: { accuracy: number | null }): boolean {
   return accuracy !== null && accuracy <= WORST_ACCURACY_METRES;

@@ -91,8 +91,13 @@ describe("a move", () => {
     expect(names({ task: { responsibleMemberId: null } })).toEqual(["Tom", "Tia", "Sam"]);
   });
 
-  test("mails a viewer who is the named person", () => {
-    expect(names({ task: { responsibleMemberId: vera.id } })).toEqual(["Vera", "Sam"]);
+  test("mails the company too when the named person is a viewer", () => {
+    expect(names({ task: { responsibleMemberId: vera.id } })).toEqual([
+      "Vera",
+      "Tom",
+      "Tia",
+      "Sam",
+    ]);
   });
 
   test("mails the company when the responsible person is deactivated", () => {

@@ -2,6 +2,7 @@ import { accessOn, canSee, isActiveOn } from "../access";
 import type { CalendarDay } from "../dates";
 import type { Member, Substitution, Task } from "../entities";
 import { isHandedOver, type TaskChange } from "../sync";
+import { responsiblePerson, workersOn } from "../tasks";
 
 /** The task is theirs, it is their company's and names no person, or they recorded it. */
 export type MailReason = "responsible" | "company" | "creator";
@@ -62,14 +63,14 @@ function peopleConcerned(
   return [...responsible, ...because("creator", creator)];
 }
 
-/** The company answers for a person who has been deactivated or has left it. */
+/** A viewer whom the task names hears of it too, but it is the company that has to act. */
 function responsibleParty(task: Task, members: Member[]): Recipient[] {
-  const staff = members.filter((member) => member.companyId === task.responsibleCompanyId);
-  const person = staff.filter((member) => member.id === task.responsibleMemberId);
-  if (person.length > 0) return because("responsible", person);
-
-  const workers = staff.filter((member) => member.role !== "viewer");
-  return because("company", workers);
+  const named = members.filter(
+    ({ id, companyId }) =>
+      id === task.responsibleMemberId && companyId === task.responsibleCompanyId,
+  );
+  const company = responsiblePerson(task, members) ? [] : workersOn(task, members);
+  return [...because("responsible", named), ...because("company", company)];
 }
 
 function because(reason: MailReason, members: Member[]): Recipient[] {

@@ -1,3 +1,4 @@
+export * from "./names";
+export * from "./responsible";
 export * from "./reviews";
 export * from "./status";
-export * from "./taskNumber";

@@ -1,9 +1,7 @@
 import { createHash } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import type { Readable } from "node:stream";
-import { Refusal, t } from "@plumbmark/shared";
-
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE, Refusal, t } from "@plumbmark/shared";
 
 /** Writes a stream to a file and gives a digest of it, so that the same bytes get the same name. */
 export async function receiveBytes(

@@ -34,12 +34,12 @@ export function push(
     const receipts = judged.newReceipts.map((receipt) => ({ ...receipt, memberId }));
     await insertMany(tx, tables.receipt, receipts);
     await queueChangeMails(dependencies, project, judged.taskChanges);
-    if (saved.some(isModel)) await refreshModelSet(dependencies, project);
+    if (saved.some(isDiscipline)) await refreshModelSet(dependencies, project);
 
     return { results: await judged.results(saved) };
   });
 }
 
-function isModel(subject: EntityRow): boolean {
+function isDiscipline(subject: EntityRow): boolean {
   return subject.entity === "drawing" && subject.row.modelUrl !== null;
 }

@@ -1,4 +1,4 @@
-import { formatAreaPath, type AreaTree, type Member } from "@plumbmark/shared";
+import { formatAreaPath, workersOn, type AreaTree, type Member } from "@plumbmark/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { listCompanyMembers } from "../../db/members";
@@ -58,13 +58,15 @@ export function useCompanyMembers(companyId: string | null): Member[] | undefine
   );
 }
 
-export function PersonField({
+function PersonField({
   companyId,
   ...props
 }: IdFieldProps & { companyId: string | null }): ReactNode {
   const { t } = useTranslation();
-  const choices = (useCompanyMembers(companyId) ?? [])
-    .filter((member) => member.active || member.id === props.value)
+  const members = useCompanyMembers(companyId) ?? [];
+  const workers = workersOn({ responsibleCompanyId: companyId }, members);
+  const choices = members
+    .filter((member) => member.id === props.value || workers.includes(member))
     .map(({ id, name, role }) => ({ value: id, label: name, detail: t(`words.role.${role}`) }));
   return <IdField label={t("words.field.responsibleMemberId")} choices={choices} {...props} />;
 }

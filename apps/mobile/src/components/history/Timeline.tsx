@@ -1,16 +1,11 @@
-import { formatInstant, STATUS_COLOURS, TASK_STATUSES } from "@plumbmark/shared";
+import { actorName, formatInstant, STATUS_COLOURS, TASK_STATUSES } from "@plumbmark/shared";
 import Mail from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useProject } from "../../providers/ProjectProvider";
-import {
-  describeAction,
-  describeActor,
-  describeChanges,
-  describeMail,
-} from "../../services/history/sentences";
+import { describeAction, describeChanges, describeMail } from "../../services/history/sentences";
 import { appliedMove, readTimeline, type TimelineEvent } from "../../services/history/timeline";
 import { colours, layout, radius, sizes, space } from "../../theme";
 import { Card } from "../Card";
@@ -61,7 +56,8 @@ function Event({ event }: { event: TimelineEvent }): ReactNode {
       />
       <View style={styles.lines}>
         <Text>
-          <Text style={styles.actor}>{describeActor(event)}</Text> {describeAction(event)}
+          <Text style={styles.actor}>{actorName(event.actor, event.onBehalfOf)}</Text>{" "}
+          {describeAction(event)}
         </Text>
         {event.note !== "" && <Text selectable>{t("history.quoted", { text: event.note })}</Text>}
         {describeChanges(event).map((sentence) => (

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../Button";
 import { toggled } from "../Chip";
 import { EmptyState, Loading } from "../EmptyState";
+import { PLAIN_LIST } from "../plainList";
 import { SectionHeading } from "../SectionHeading";
 import { TaskRow } from "./TaskRow";
 import { isFiltering, type TaskFilter } from "../../db/taskFilter";
@@ -94,9 +95,7 @@ export function TaskList({ filter, selection, onSelect, onClearFilter }: TaskLis
         </>
       )}
       onEndReached={() => entries.length === limit && setScrolled({ filterKey, limit: limit * 2 })}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...PLAIN_LIST}
     />
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
 import { useAction } from "../../hooks/useAction";
+import { useRow } from "../../hooks/useLocalQuery";
 import { useNewTask } from "../../hooks/useTaskEditor";
 import { useAccount } from "../../providers/AccountProvider";
 import { useProject } from "../../providers/ProjectProvider";
@@ -31,6 +32,7 @@ export function TaskOffer({ checklist, finding, onDecline }: TaskOfferProps): Re
   const newTask = useNewTask();
   const toast = useToast();
   const { note, photos } = finding;
+  const namedTask = useRow("task", finding.taskId);
 
   const accept = useAction(async () => {
     const copies = await copyReachablePhotos(account, photos);
@@ -38,6 +40,10 @@ export function TaskOffer({ checklist, finding, onDecline }: TaskOfferProps): Re
     const count = photos.length - copies.length;
     if (count > 0) toast(t("checklists.offer.photosLeftOut", { count }));
   });
+
+  // The only task that a supervisor's phone lacks is a colleague's draft.
+  if (finding.taskId !== null && namedTask === null)
+    return <Text variant="meta">{t("checklists.offer.beingDrafted")}</Text>;
 
   const parts = listed([
     t("checklists.offer.itemText"),

@@ -2,6 +2,7 @@ import { t } from "@plumbmark/shared";
 import { listOutbox } from "../../db/outbox";
 import type { OutboxItem } from "../../db/schema";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
+import { groupBy } from "../../services/groupBy";
 
 /** The outbox items about one task or other row, as the one change that the person made. */
 export interface Change {
@@ -14,20 +15,16 @@ export interface Change {
   message: string | null;
 }
 
+function describeDeed({ op, entity }: OutboxItem): string {
+  return t(`sync.did.${op}`, { entity: t(`words.entity.${entity}`) });
+}
+
 function groupBySubject(items: OutboxItem[]): Change[] {
-  const groups = new Map<string, { first: OutboxItem; deeds: Set<string> }>();
-  for (const item of items) {
-    const group = groups.get(item.subjectId) ?? { first: item, deeds: new Set<string>() };
-    group.deeds.add(t(`sync.did.${item.op}`, { entity: t(`words.entity.${item.entity}`) }));
-    groups.set(item.subjectId, group);
-  }
-  return [...groups.values()].map(({ first: { subjectId, label, editedAt, message }, deeds }) => ({
-    subjectId,
-    label,
-    message,
-    savedAt: editedAt,
-    summary: [...deeds].join(", "),
-  }));
+  return [...groupBy(items, (item) => item.subjectId).values()].flatMap((group) => {
+    const [first] = group;
+    const summary = [...new Set(group.map(describeDeed))].join(", ");
+    return first ? { ...first, savedAt: first.editedAt, summary } : [];
+  });
 }
 
 export function useChanges(state: OutboxItem["state"]): Change[] {

@@ -11,6 +11,8 @@ export interface Finding extends ChecklistItem {
   number: number;
   result: ChecklistResult | null;
   note: string;
+  /** The task that the answer names, which may be a colleague's draft. */
+  taskId: string | null;
   photos: Photo[];
   /** More than one only if two people each raised one before they synced. */
   tasks: Task[];
@@ -25,6 +27,7 @@ export function findingsOf(checklist: Checklist, photos: Photo[], tasks: Task[])
     number: index + 1,
     result: answers.get(item.id)?.result ?? null,
     note: answers.get(item.id)?.note ?? "",
+    taskId: answers.get(item.id)?.taskId ?? null,
     photos: photosByItem.get(item.id) ?? [],
     tasks: tasksByItem.get(item.id) ?? [],
   }));

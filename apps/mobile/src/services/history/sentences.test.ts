@@ -1,9 +1,9 @@
-import type { Diff, HistoryEntry } from "@plumbmark/shared";
+import { actorName, type Diff, type HistoryEntry } from "@plumbmark/shared";
 import { expect, test } from "vitest";
 import { aHistoryEntry } from "../../../../../test/support/builders";
 import { offlinePhone, phoneOnFake } from "../../../../../test/support/phoneOnFake";
 import { scopeOf } from "../../../../../test/support/scopeOf";
-import { describeAction, describeActor, describeChanges, describeMail } from "./sentences";
+import { describeAction, describeChanges, describeMail } from "./sentences";
 import { readTimeline } from "./timeline";
 
 async function aHistory() {
@@ -33,9 +33,9 @@ async function aHistory() {
 test("a substitute's change names both people", async () => {
   const { site, eventOf } = await aHistory();
 
-  expect(describeActor(await eventOf("delete", {}, { onBehalfOfId: site.painter.id }))).toBe(
-    "Tom Dahl for Pia Moen",
-  );
+  const { actor, onBehalfOf } = await eventOf("delete", {}, { onBehalfOfId: site.painter.id });
+
+  expect(actorName(actor, onBehalfOf)).toBe("Tom Dahl for Pia Moen");
 });
 
 test.each<[Diff["status"], string]>([

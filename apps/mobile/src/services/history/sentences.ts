@@ -2,11 +2,6 @@ import { fieldLabel, formatDay, NOTICE_STATES, t, type FieldChange } from "@plum
 import { listed } from "../wording";
 import type { TimelineEvent } from "./timeline";
 
-/** "Ana Berg", or "Ana Berg for Ola Dahl" when she stood in for him. */
-export function describeActor({ actor, onBehalfOf }: TimelineEvent): string {
-  return onBehalfOf ? t("history.actorFor", { actor, onBehalfOf }) : actor;
-}
-
 /** What follows the actor's name: "marked it fixed", "added a photo". */
 export function describeAction({ entity, action, changes }: TimelineEvent): string {
   const [change] = changes;

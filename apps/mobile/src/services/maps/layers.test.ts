@@ -26,6 +26,14 @@ test("a tile template is a layer, whatever its server would answer", async () =>
   ]);
 });
 
+test("a release build refuses tiles that it couldn't load", async () => {
+  const device = { ...(await aPhoneThatGets(500, "")), apiUrl: "https://plumbmark.invalid" };
+
+  expect(await findLayers(device, "http://maps.invalid/{z}/{x}/{y}.png")).toMatchObject([
+    { usable: false },
+  ]);
+});
+
 test("a service that wants a key is reported by its status", async () => {
   const device = await aPhoneThatGets(403, "Forbidden");
 

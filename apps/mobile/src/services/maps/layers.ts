@@ -16,6 +16,15 @@ import { viewOf } from "./mapTasks";
 
 /** The layers at a pasted address. A tile template is one layer. */
 export async function findLayers(device: CoreDevice, pasted: string): Promise<OfferedLayer[]> {
+  // A build whose own server is on HTTPS is a release build, which loads no tile over plain HTTP.
+  const needsHttps = device.apiUrl.startsWith("https:");
+  return (await readLayers(device, pasted)).map((layer) => {
+    const isBlocked = needsHttps && layer.usable && layer.fields.tileTemplate?.startsWith("http:");
+    return isBlocked ? { ...layer, usable: false, reason: t("mapView.service.notHttps") } : layer;
+  });
+}
+
+async function readLayers(device: CoreDevice, pasted: string): Promise<OfferedLayer[]> {
   const address = readMapAddress(pasted);
   if (address.kind === "refused") throw new Refusal("invalid", address.message);
   if (address.kind === "template")

@@ -13,7 +13,7 @@ const photoTargetSchema = z.union([
 /** Where new photos go: into an unsaved form's tray, or straight onto a row. */
 export type PhotoTarget = z.input<typeof photoTargetSchema>;
 
-const lastTargetMemo: Memo<PhotoTarget> = { key: "lastPhotoTarget", schema: photoTargetSchema };
+const openTargetMemo: Memo<PhotoTarget> = { key: "photoTarget", schema: photoTargetSchema };
 
 type PhotoDevice = Pick<Device, "camera" | "images">;
 
@@ -23,19 +23,23 @@ export async function capturePhotos(
   source: "camera" | "gallery",
   target: PhotoTarget,
 ): Promise<void> {
-  // Android may kill the app while the camera is open.
-  await writeMemo(account.database.db, lastTargetMemo, target);
+  const { db } = account.database;
   const { camera } = device;
-  const picked = await (source === "camera"
-    ? camera.takePhoto()
-    : camera.pickFromGallery({ multiple: true }));
+  // Android may kill the app while the camera is open.
+  await writeMemo(db, openTargetMemo, target);
+  const picking =
+    source === "camera" ? camera.takePhoto() : camera.pickFromGallery({ multiple: true });
+  const picked = await picking.finally(() => writeMemo(db, openTargetMemo, null));
   await deliver(account, device, picked, target);
 }
 
 /** Delivers the photo that was being taken when the app was killed. */
 export async function recoverPhotos(account: Account, device: PhotoDevice): Promise<void> {
-  const target = await readMemo(account.database.db, lastTargetMemo);
-  if (target) await deliver(account, device, await device.camera.recoverPhotos(), target);
+  const { db } = account.database;
+  const target = await readMemo(db, openTargetMemo);
+  if (!target) return;
+  await writeMemo(db, openTargetMemo, null);
+  await deliver(account, device, await device.camera.recoverPhotos(), target);
 }
 
 async function deliver(

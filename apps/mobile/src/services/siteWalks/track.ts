@@ -13,7 +13,7 @@ import { metresBetween } from "../maps/bounds";
 
 const LEAST_STEP_MS = 5_000;
 const LEAST_STEP_METRES = 2;
-/** Far under what the server takes, since history keeps the track as it was after each recording. */
+/** Far under what the server takes, since each update sends the track as it was and as it is. */
 const MOST_POINTS = 2_000;
 /** At a walking pace, an older fix is some 20 m behind. */
 const FRESH_FOR_MS = 15_000;

@@ -2,10 +2,10 @@ import { parseOrRefuse, taskFields, updatePayload, type Task } from "@plumbmark/
 import { writeMemo } from "../../db/memos";
 import { getRow } from "../../db/rows";
 import type { Editor } from "../../sync/editor";
-import { resendRefused } from "../../sync/refusedWork";
+import { findRefusedTask, resendRefused } from "../../sync/refusedWork";
 import type { Account } from "../account";
 import { attachTray, changeTray } from "../photos/tray";
-import { taskFormMemo, type TaskForm } from "./taskForm";
+import { taskFormMemo, type TaskForm, type TaskValues } from "./taskForm";
 
 /** Saves the form with its photos, and opens a draft that has a company and an area. */
 export async function saveTaskForm(
@@ -15,15 +15,8 @@ export async function saveTaskForm(
 ): Promise<Task> {
   const { taskId } = form;
   const fields = parseOrRefuse(taskFields, form.values);
-  let { opened } = form;
-  if (opened && form.isCorrection) {
-    const changes = Object.entries(updatePayload(opened, fields)).map(([field, { to }]) => [
-      field,
-      to,
-    ]);
-    await resendRefused(account, taskId, Object.fromEntries(changes));
-    opened = { ...opened, ...fields };
-  }
+  const opened =
+    form.isCorrection && form.opened ? await correct(account, form.opened, fields) : form.opened;
 
   return account.edit(projectId, async (editor) => {
     const task = await (opened
@@ -36,6 +29,22 @@ export async function saveTaskForm(
       ? editor.move("task", task, "open")
       : task;
   });
+}
+
+/** Resends a refused task as corrected. Gives what the save then starts from: null makes it anew. */
+async function correct(account: Account, refused: Task, fields: TaskValues): Promise<Task | null> {
+  const { db } = account.database;
+  // It may have been resent or discarded from the sync screen while the editor was open.
+  if (!(await findRefusedTask(db, refused.id)))
+    return (await getRow(db, "task", refused.id)) && refused;
+
+  const changes = Object.entries(updatePayload(refused, fields));
+  await resendRefused(
+    account,
+    refused.id,
+    Object.fromEntries(changes.map(([field, { to }]) => [field, to])),
+  );
+  return { ...refused, ...fields };
 }
 
 /** The answer that raised a task points back to it. */

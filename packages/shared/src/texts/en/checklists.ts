@@ -21,6 +21,7 @@ export const checklists = {
   takePhoto: "Take a photo for item {{number}}",
   pickPhotos: "Pick photos for item {{number}}",
   offer: {
+    beingDrafted: "A colleague has a draft task for this.",
     title: "Create a task in {{area}}?",
     text: "It takes this item’s {{parts}}.",
     itemText: "text",

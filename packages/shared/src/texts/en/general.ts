@@ -29,7 +29,6 @@ export const general = {
   justNow: "just now",
   keepEditing: "Keep editing",
   loading: "Loading",
-  moreActions: "More actions",
   nothingFound: "Nothing matches.",
   openSettings: "Open Settings",
   pickDate: "Pick a date…",

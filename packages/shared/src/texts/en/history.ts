@@ -1,6 +1,5 @@
 export const history = {
   title: "History",
-  actorFor: "{{actor}} for {{onBehalfOf}}",
   unsent: "Not sent yet",
   quoted: "“{{text}}”",
   nothing: "nothing",

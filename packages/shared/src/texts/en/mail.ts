@@ -1,7 +1,6 @@
 /** The words of every mail, in HTML and in plain text alike. */
 export const mail = {
   fact: "{{label}}: {{value}}",
-  actorFor: "{{actor}} for {{onBehalfOf}}",
   deed: {
     draft: "Drafted by {{who}} on {{when}}",
     open: "Opened by {{who}} on {{when}}",

@@ -22,6 +22,8 @@ export const mapView = {
     shownAtFirst: "Shown until someone switches it off",
   },
   service: {
+    notHttps:
+      "Its tiles come over plain HTTP, which a phone won't load. Ask for an https:// address.",
     address: "Service address",
     hint: "Paste the https address of a WMTS service, or a tile address with {z}, {x} and {y}.",
     find: "Find layers",

@@ -12,6 +12,7 @@ export const viewer = {
   processing: "The server is preparing this drawing. It opens here when it is ready.",
   placedOnVersion: "Placed on version {{version}}, an earlier one",
   earlierVersion: "This is version {{version}}. Show the current one.",
+  deleted: "This drawing has been deleted. No new tasks go on it.",
   warnings: "Parts of this file aren't shown",
   locate: {
     label: "Locate me",

@@ -3,6 +3,7 @@ export const words = {
   product: "Plumbmark",
   taskNumber: "#{{number}}",
   pendingNumber: "#pending",
+  actorFor: "{{actor}} for {{onBehalfOf}}",
   status: { draft: "Draft", open: "Open", fixed: "Fixed", closed: "Closed", rejected: "Rejected" },
   type: {
     supervision: "Supervision",

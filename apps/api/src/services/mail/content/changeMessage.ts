@@ -1,11 +1,11 @@
-import { formatAreaPath, formatDay, formatTaskNumber, html, t } from "@plumbmark/shared";
+import { formatAreaPath, formatDay, formatTaskNumber, html, t, taskName } from "@plumbmark/shared";
 import type { Message } from "../mailer";
 import type { News, NewsItem } from "../news";
 import type { TaskPictures } from "../pictures/taskPictures";
 import { button, facts, heading, paragraph, quote, type Block } from "./blocks";
 import { layOut } from "./layout";
 import { pictureBlocks } from "./pictureBlocks";
-import { responsibleParty, statuses, taskName, whoAndWhen, whyYouGetThis } from "./sentences";
+import { companyAndPerson, statuses, whoAndWhen, whyYouGetThis } from "./sentences";
 
 /** The mail about one change. It holds enough to do the work without the app. */
 export function changeMessage(
@@ -50,7 +50,7 @@ function taskFacts(item: NewsItem): Block {
     [t("words.field.description"), task.description],
     ...Object.entries(task.listValues),
     [t("words.field.areaId"), formatAreaPath(areaPath)],
-    [t("mail.change.responsible"), responsibleParty(item)],
+    [t("mail.change.responsible"), companyAndPerson(item)],
     [t("words.field.dueDate"), task.dueDate === null ? "" : formatDay(task.dueDate)],
   ];
   return facts(rows.filter(([, value]) => value !== ""));

@@ -5,13 +5,14 @@ import {
   html,
   PALETTE,
   t,
+  taskName,
   type Project,
 } from "@plumbmark/shared";
 import type { Message } from "../mailer";
 import type { News, NewsItem } from "../news";
 import { heading, QUIET, quote, withLineBreaks, type Block } from "./blocks";
 import { layOut } from "./layout";
-import { responsibleParty, statuses, taskName, whoAndWhen, whyYouGetThis } from "./sentences";
+import { companyAndPerson, statuses, whoAndWhen, whyYouGetThis } from "./sentences";
 
 /** The one mail that stands for many changes, in the order of a walk through the areas. */
 export function listMessage({ project, recipient, items }: News): Message {
@@ -42,7 +43,7 @@ function listEntry(item: NewsItem, project: Project): Block {
   const status = statuses(item);
   const note = entry.note === "" ? null : quote(entry.note, "margin:4px 0");
   const due = task.dueDate && t("mail.list.due", { day: formatDay(task.dueDate) });
-  const details = [t(`words.type.${task.type}`), responsibleParty(item), due]
+  const details = [t(`words.type.${task.type}`), companyAndPerson(item), due]
     .filter(Boolean)
     .join(" · ");
   const deed = whoAndWhen(item, project);

@@ -1,18 +1,6 @@
-import {
-  formatInstant,
-  formatTaskNumber,
-  html,
-  t,
-  type Project,
-  type Task,
-} from "@plumbmark/shared";
+import { actorName, formatInstant, html, t, type Project } from "@plumbmark/shared";
 import type { NewsItem } from "../news";
 import { statusPill, type Block } from "./blocks";
-
-/** "#142 Cracked tile in bathroom" */
-export function taskName({ number, title }: Task): string {
-  return `${formatTaskNumber(number)} ${title}`;
-}
 
 /** "Open → Fixed", or the one status of a task that was handed over. */
 export function statuses({ move, task }: NewsItem): Block {
@@ -25,14 +13,13 @@ export function statuses({ move, task }: NewsItem): Block {
 
 /** "Marked fixed by Ana Costa for Tom Reed on 14 Jan 2027, 09:38" */
 export function whoAndWhen({ move, entry, names }: NewsItem, { timeZone }: Project): string {
-  const { actor, onBehalfOf } = names;
-  const who = onBehalfOf === null ? actor : t("mail.actorFor", { actor, onBehalfOf });
+  const who = actorName(names.actor, names.onBehalfOf);
   const deed = move?.from === "closed" ? "reopened" : (move?.to ?? "handedOver");
   return t(`mail.deed.${deed}`, { who, when: formatInstant(entry.at, timeZone) });
 }
 
 /** "North Tiling · Tom Reed" */
-export function responsibleParty({ names }: NewsItem): string {
+export function companyAndPerson({ names }: NewsItem): string {
   return [names.company, names.person].filter((name) => name !== null).join(" · ");
 }
 

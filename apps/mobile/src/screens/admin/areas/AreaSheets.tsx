@@ -110,8 +110,6 @@ export function AreaSheets({ node, step, onOpen }: AreaSheetsProps): ReactNode {
           onClose={onClose}
         />
       );
-    case null:
-      return null;
   }
 }
 

@@ -1,4 +1,10 @@
-import { t, type EntityName, type EntityRow, type HistoryEntry } from "@plumbmark/shared";
+import {
+  actorName,
+  t,
+  type EntityName,
+  type EntityRow,
+  type HistoryEntry,
+} from "@plumbmark/shared";
 import { and, eq, isNull, type SQL } from "drizzle-orm";
 import { isIn, type Db } from "../../../db/database";
 import { listRestorable, type DeletedRow } from "../../../db/deletedRows";
@@ -80,6 +86,5 @@ function labelOf(subject: EntityRow, nameOf: NameOf): string {
 }
 
 function actorOf({ actorId, onBehalfOfId }: Deletion, nameOf: NameOf): string {
-  const actor = nameOf(actorId);
-  return onBehalfOfId ? t("history.actorFor", { actor, onBehalfOf: nameOf(onBehalfOfId) }) : actor;
+  return actorName(nameOf(actorId), onBehalfOfId && nameOf(onBehalfOfId));
 }

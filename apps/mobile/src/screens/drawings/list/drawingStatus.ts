@@ -19,7 +19,7 @@ export interface DrawingOnPhone extends Drawing {
   status: DrawingStatus;
 }
 
-/** The project's drawings by name, each with how far its latest file has got. */
+/** The project's drawings, oldest first, each with how far its latest file has got. */
 export async function listDrawings(db: Db, projectId: string): Promise<DrawingOnPhone[]> {
   const drawings = await listRows(db, projectId, "drawing");
   const unsent = await listUnsentUploads(db);

@@ -67,6 +67,9 @@ export function DrawingScreen(params: DrawingParams): ReactNode {
 
   return (
     <Screen title={drawing.name} subtitle={formatAreaPath(place ?? [])} actions={actions}>
+      {drawing.deleted && (
+        <Strip icon={TriangleAlert} text={t("viewer.deleted")} tone={tones.warning} />
+      )}
       {!isCurrent && (
         <Strip
           icon={History}

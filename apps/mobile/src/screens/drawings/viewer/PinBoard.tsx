@@ -63,7 +63,7 @@ export function PinBoard({
   taskId,
 }: PinBoardProps): ReactNode {
   const { t } = useTranslation();
-  const { mayRecord } = useProject();
+  const mayRecord = useProject().mayRecord && !drawing.deleted;
   const toast = useToast();
   const openEditor = useNewTask();
   const recording = useRecordingArea(drawing, areaId);
@@ -113,7 +113,7 @@ export function PinBoard({
     else toast(hint);
   }
 
-  const buttons = drawing.georef && locate.isOffered && (
+  const buttons = drawing.georef && !drawing.deleted && locate.isOffered && (
     <IconButton
       icon={LocateFixed}
       label={t("viewer.locate.label")}

@@ -10,6 +10,7 @@ import { useAction } from "../../../hooks/useAction";
 import { editTask } from "../../../hooks/useTaskEditor";
 import { useAccount } from "../../../providers/AccountProvider";
 import { useProject } from "../../../providers/ProjectProvider";
+import { isShownOn } from "../../../services/sheets";
 import { dotted } from "../../../services/wording";
 import { layout, tones } from "../../../theme";
 
@@ -29,11 +30,7 @@ export function RecordingBar({
 }: RecordingBarProps): ReactNode {
   const { t } = useTranslation();
   const { areaTree } = useProject();
-  const isOnDrawing = (id: string): boolean =>
-    areaTree.get(id)?.path.some((area) => area.id === drawing.areaId) ?? false;
-  const choices = areaChoices(areaTree).filter(
-    ({ value }) => value === areaId || isOnDrawing(value),
-  );
+  const choices = areaChoices(areaTree).filter(({ value }) => isShownOn(drawing, areaTree, value));
 
   return (
     <View style={[layout.line, styles.bar]}>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { findLastRecorded } from "../../../db/tasks";
 import { useLocalQuery } from "../../../hooks/useLocalQuery";
 import { useProject } from "../../../providers/ProjectProvider";
+import { isShownOn } from "../../../services/sheets";
 
 interface RecordingArea {
   /** Where new tasks go: the area picked last, here or in the editor. */
@@ -24,7 +25,7 @@ export function useRecordingArea(drawing: Drawing, openedFor: string | undefined
 
   const justSaved = last && last.id === expectedId ? last : null;
   const candidates = [justSaved?.areaId, chosen, last?.areaId];
-  const areaId = candidates.find((id) => id && areaTree.has(id)) ?? drawing.areaId;
+  const areaId = candidates.find((id) => isShownOn(drawing, areaTree, id)) ?? drawing.areaId;
 
   return {
     areaId,

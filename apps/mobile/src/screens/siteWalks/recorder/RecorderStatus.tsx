@@ -8,12 +8,12 @@ import { Thumbnail } from "../../../components/photos/MarkedPhoto";
 import { Pill } from "../../../components/Pill";
 import { Strip } from "../../../components/Strip";
 import { Text } from "../../../components/Text";
+import { useNow } from "../../../hooks/useNow";
 import type { RecordingContents } from "../../../services/siteWalks/contents";
 import { formatDuration } from "../../../services/siteWalks/duration";
 import { isFresh } from "../../../services/siteWalks/track";
 import { dotted } from "../../../services/wording";
 import { layout, sizes, tones } from "../../../theme";
-import { useSecondHand } from "./useSecondHand";
 import type { Tracking } from "./useTracking";
 
 export function GpsStrip({
@@ -24,7 +24,7 @@ export function GpsStrip({
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const now = useSecondHand();
+  const now = useNow(1_000);
   const { isOff, latest } = tracking;
   const warning = { icon: LocateOff, tone: tones.warning };
 
@@ -43,7 +43,7 @@ interface RecordedSoFarProps {
 
 export function RecordedSoFar({ recording, contents }: RecordedSoFarProps): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = useSecondHand().getTime() - Date.parse(recording.startT);
+  const elapsedMs = useNow(1_000).getTime() - Date.parse(recording.startT);
   const { photos = [], voiceNotes = [] } = contents ?? {};
   const lastPhoto = photos.at(-1);
 

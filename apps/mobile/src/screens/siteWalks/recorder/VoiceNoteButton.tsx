@@ -3,13 +3,13 @@ import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
+import { useNow } from "../../../hooks/useNow";
 import { formatDuration } from "../../../services/siteWalks/duration";
-import { useSecondHand } from "./useSecondHand";
 import type { VoiceNoteControls } from "./useVoiceNote";
 
 export function VoiceNoteButton({ voice }: { voice: VoiceNoteControls }): ReactNode {
   const { t } = useTranslation();
-  const now = useSecondHand();
+  const now = useNow(1_000);
   const { speakingSince, toggle } = voice;
   const press = { onPress: toggle.run, isBusy: toggle.isBusy };
 

@@ -5,9 +5,11 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Card } from "../../../components/Card";
+import { DeleteButton } from "../../../components/DeleteButton";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { useAction, useShowError } from "../../../hooks/useAction";
+import { useRow } from "../../../hooks/useLocalQuery";
 import { useAccount } from "../../../providers/AccountProvider";
 import { useDevice } from "../../../providers/DeviceContext";
 import { useProject } from "../../../providers/ProjectProvider";
@@ -68,6 +70,7 @@ interface NoteLineProps {
 
 function NoteLine({ note, isPlaying, onPress }: NoteLineProps): ReactNode {
   const { t } = useTranslation();
+  const walk = useRow("siteWalk", note.siteWalkId);
   const { time } = wallClock(new Date(note.recordedAt), useProject().project.timeZone);
   return (
     <View style={layout.line}>
@@ -82,6 +85,13 @@ function NoteLine({ note, isPlaying, onPress }: NoteLineProps): ReactNode {
         {t("siteWalks.voice.spokenAt", { time })}
       </Text>
       <Text variant="meta">{formatDuration(note.durationMs)}</Text>
+      {walk && (
+        <DeleteButton
+          subject={{ entity: "voiceNote", row: note }}
+          root={{ entity: "siteWalk", row: walk }}
+          place="row"
+        />
+      )}
     </View>
   );
 }

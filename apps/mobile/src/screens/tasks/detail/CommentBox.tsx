@@ -1,4 +1,4 @@
-import { grantSees, type Task } from "@plumbmark/shared";
+import { canComment, type Task } from "@plumbmark/shared";
 import Camera from "lucide-react-native/icons/camera";
 import Send from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
@@ -34,10 +34,7 @@ export function CommentBox({ task }: { task: Task }): ReactNode {
     setTyped("");
   });
 
-  const mayComment = access.grants.some(
-    (grant) => grant.role !== "viewer" && grantSees(grant, access, { entity: "task", row: task }),
-  );
-  if (project.archived || !mayComment) return null;
+  if (project.archived || !canComment(access, task)) return null;
   return (
     <View style={styles.box}>
       <View style={layout.fill}>

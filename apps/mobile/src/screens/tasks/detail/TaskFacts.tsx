@@ -10,6 +10,7 @@ import { Fact } from "../../../components/Fact";
 import { describeDue } from "../../../components/tasks/TaskRow";
 import { useMemberNames, useVisibleRoot } from "../../../hooks/useRows";
 import { useProject } from "../../../providers/ProjectProvider";
+import { positionOf } from "../../../services/maps/places";
 import { dotted, formatPosition } from "../../../services/wording";
 import { colours } from "../../../theme";
 import { PinPlace } from "./PinPlace";
@@ -19,7 +20,8 @@ export function TaskFacts({ task }: { task: Task }): ReactNode {
   const { companyName, today, home } = useProject();
   const nameOf = useMemberNames([task.responsibleMemberId]);
   const checklist = useVisibleRoot("checklist", task.checklistId);
-  const { dueDate, lat, lng } = task;
+  const { dueDate } = task;
+  const position = positionOf(task);
   const isLate = isOverdue(task, today);
 
   return (
@@ -37,9 +39,7 @@ export function TaskFacts({ task }: { task: Task }): ReactNode {
       {Object.entries(task.listValues).map(([name, value]) => (
         <Fact key={name} label={name} value={value} />
       ))}
-      {lat !== null && lng !== null && (
-        <Fact label={t("tasks.position")} value={formatPosition({ lat, lng })} />
-      )}
+      <Fact label={t("tasks.position")} value={position && formatPosition(position)} />
       <PinPlace task={task} />
       {task.modelElementId !== null && (
         <Button

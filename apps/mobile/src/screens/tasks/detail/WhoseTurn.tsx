@@ -1,4 +1,10 @@
-import { canRecord, isActiveOn, type Task } from "@plumbmark/shared";
+import {
+  canRecord,
+  isActiveOn,
+  responsiblePerson,
+  type Member,
+  type Task,
+} from "@plumbmark/shared";
 import UserCheck from "lucide-react-native/icons/user-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,13 +18,15 @@ import { tones } from "../../../theme";
 export function WhoseTurn({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { access } = useProject();
-  const name = useResponsibleToday(task);
+  const named = useRow("member", task.responsibleMemberId);
+  const person = responsiblePerson(task, named ? [named] : []);
+  const name = useResponsibleToday(task, person);
   if (task.status === "closed") return null;
 
   const step = task.status === "rejected" ? "open" : task.status;
   const isMineToFix = access.grants.some(({ memberId, role, companyId }) =>
-    task.responsibleMemberId
-      ? memberId === task.responsibleMemberId
+    person
+      ? memberId === person.id
       : role === "contractor" && companyId === task.responsibleCompanyId,
   );
   const isMine = step === "open" ? isMineToFix : canRecord(access);
@@ -27,10 +35,9 @@ export function WhoseTurn({ task }: { task: Task }): ReactNode {
 }
 
 /** The responsible person, or who stands in for them today, or else the company. */
-function useResponsibleToday(task: Task): string | undefined {
+function useResponsibleToday(task: Task, person: Member | undefined): string | undefined {
   const { t } = useTranslation();
   const { project, today, companyName } = useProject();
-  const person = useRow("member", task.responsibleMemberId);
   const substitutes = useLocalQuery(
     ["substitutes", task.responsibleMemberId, today],
     async (db) => {
@@ -44,6 +51,6 @@ function useResponsibleToday(task: Task): string | undefined {
     },
   );
 
-  if (!person?.active) return companyName(task.responsibleCompanyId);
+  if (!person) return companyName(task.responsibleCompanyId);
   return substitutes ? t("tasks.standingIn", { substitutes, name: person.name }) : person.name;
 }

@@ -1,4 +1,4 @@
-import { isReview, TASK_TYPES, type TaskType } from "@plumbmark/shared";
+import { isReview, TASK_TYPES, workersOn, type TaskType } from "@plumbmark/shared";
 import MailX from "lucide-react-native/icons/mail-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -75,7 +75,7 @@ function NobodyToMail({ companyId }: { companyId: string | null }): ReactNode {
   const { t } = useTranslation();
   const name = useProject().companyName(companyId);
   const members = useCompanyMembers(companyId);
-  if (!name || !members || members.some(({ active, role }) => active && role !== "viewer"))
+  if (!name || !members || workersOn({ responsibleCompanyId: companyId }, members).length > 0)
     return null;
   return (
     <Strip icon={MailX} text={t("editor.nobodyToMail", { name })} tone={tones.warning} isBoxed />

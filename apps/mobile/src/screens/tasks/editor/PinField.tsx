@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { useRows } from "../../../hooks/useRows";
 import { useProject } from "../../../providers/ProjectProvider";
-import { nearestSheet } from "../../../services/sheets";
+import { isShownOn, nearestSheet } from "../../../services/sheets";
 import type { TaskValues } from "../../../services/tasks/taskForm";
 
 /** Moves the pin, or places one on the area's drawing. A task on a model element has its place. */
@@ -14,7 +14,12 @@ export function PinField({ taskId, values }: { taskId: string; values: TaskValue
   const { t } = useTranslation();
   const { areaTree, home } = useProject();
   const drawings = useRows("drawing") ?? [];
-  const pinnedOn = pinOf(values) && drawings.find(({ id }) => id === values.drawingId);
+  // A task that has been moved to another floor is offered that floor's sheet.
+  const pinnedOn =
+    pinOf(values) &&
+    drawings.find(
+      (drawing) => drawing.id === values.drawingId && isShownOn(drawing, areaTree, values.areaId),
+    );
   const sheet = pinnedOn ?? nearestSheet(drawings, areaTree, values.areaId);
   if (!sheet || values.modelElementId !== null) return null;
 

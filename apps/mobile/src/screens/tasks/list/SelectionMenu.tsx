@@ -12,6 +12,7 @@ import { useAction } from "../../../hooks/useAction";
 import { useEdit } from "../../../hooks/useEdit";
 import { useReportOnTasks } from "../../../hooks/useReportOnTasks";
 import { useProject } from "../../../providers/ProjectProvider";
+import { missingToOpen } from "../../../services/tasks/saveTask";
 import { BulkEditSheet } from "./BulkEditSheet";
 
 interface SelectionMenuProps {
@@ -27,7 +28,9 @@ export function SelectionMenu({ tasks, onDone, onClose }: SelectionMenuProps): R
   const reportOn = useReportOnTasks();
   const [step, setStep] = useState<"responsible" | "dueDate" | "rejected" | "open" | null>(null);
   const movableTo = (to: TaskStatus): Task[] =>
-    tasks.filter((task) => allowedMoves(access, task).includes(to));
+    tasks.filter(
+      (task) => allowedMoves(access, task).includes(to) && missingToOpen(task).length === 0,
+    );
   // A contractor's move needs a photo of each fix, so only supervisors move several at once.
   const moves = mayRecord ? TASK_STATUSES.filter((to) => movableTo(to).length > 0) : [];
 

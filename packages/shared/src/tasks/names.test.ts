@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { formatTaskNumber } from "./taskNumber";
+import { formatTaskNumber } from "./names";
 
 test("a task's number has no thousands separator", () => {
   expect(formatTaskNumber(12_142)).toBe("#12142");
