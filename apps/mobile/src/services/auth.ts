@@ -26,7 +26,7 @@ export type AuthState =
 /** Who is signed in on this phone, and the ways to change that. */
 export interface Auth {
   state: Signal<AuthState>;
-  /** Opens the stored session, if there is one. It needs no signal. */
+  /** Opens the stored session, if there is one and it isn't open yet. It needs no signal. */
   restore(): Promise<void>;
   signIn(request: LoginRequest): Promise<Account>;
   previewInvitation(token: string): Promise<InvitationPreview>;
@@ -42,6 +42,7 @@ export function createAuth(device: CoreDevice): Auth {
   const databases = new Map<string, Database>();
   let session: Session | undefined;
   let stopSync: Stop | undefined;
+  let restoring: Promise<void> | undefined;
 
   async function post<Value>(path: string, body: object, schema: z.ZodType<Value>): Promise<Value> {
     return readAnswer(schema, await sendJson(device, path, body));
@@ -66,6 +67,12 @@ export function createAuth(device: CoreDevice): Auth {
     return account;
   }
 
+  async function enterStored(): Promise<void> {
+    const tokens = await readStoredTokens(device);
+    if (tokens) await enter(tokens);
+    else leave(false);
+  }
+
   async function signInBy(path: string, request: object): Promise<Account> {
     const tokens = await post(path, request, sessionResponseSchema);
     stopSync?.();
@@ -77,9 +84,9 @@ export function createAuth(device: CoreDevice): Auth {
   return {
     state,
     async restore() {
-      const tokens = await readStoredTokens(device);
-      if (tokens) await enter(tokens);
-      else leave(false);
+      if (state.get().phase === "signedIn") return;
+      restoring ??= enterStored().finally(() => (restoring = undefined));
+      await restoring;
     },
     signIn: (request) => signInBy("/auth/login", request),
     previewInvitation: (token) => post("/auth/invite/preview", { token }, invitationPreviewSchema),
