@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colours, layout, radius, sizes, space, type } from "../../theme";
 import { IconButton } from "../IconButton";
+import { useTypedText } from "./useTypedText";
 
 interface SearchFieldProps {
   label: string;
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 /** Takes the free width of its line. */
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const typed = useTypedText(value, onChange);
   return (
     <View style={[layout.line, styles.box]}>
       <Search size={sizes.icon} color={colours.secondaryText} />
@@ -23,8 +25,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colours.secondaryText}
-        value={value}
-        onChangeText={onChange}
+        {...typed}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

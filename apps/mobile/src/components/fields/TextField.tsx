@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { colours, space } from "../../theme";
 import { Text } from "../Text";
+import { useTypedText } from "./useTypedText";
 
 export interface TextFieldProps extends Omit<TextInputProps, "error" | "label"> {
   label: string;
@@ -24,7 +25,15 @@ export function FieldError({ error }: { error: string | undefined }): ReactNode 
   );
 }
 
-export function TextField({ label, error, style, ...rest }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  style,
+  value,
+  onChangeText,
+  ...rest
+}: TextFieldProps): ReactNode {
+  const typed = useTypedText(value, onChangeText);
   return (
     <View>
       <TextInput
@@ -33,6 +42,9 @@ export function TextField({ label, error, style, ...rest }: TextFieldProps): Rea
         aria-label={label}
         error={Boolean(error)}
         style={[styles.input, style]}
+        // iOS lifts a field of several lines over the keyboard only if it can't scroll itself.
+        scrollEnabled={false}
+        {...typed}
         {...rest}
       />
       <FieldError error={error} />

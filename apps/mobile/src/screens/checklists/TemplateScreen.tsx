@@ -89,6 +89,7 @@ function TemplateEditor({ template }: { template: ChecklistTemplate | null }): R
           label={t("checklists.templates.items")}
           contentStyle={styles.items}
           multiline
+          scrollEnabled
         />
         <Text variant="meta">
           {t(opened ? "checklists.templates.startedStay" : "checklists.templates.hint")}
