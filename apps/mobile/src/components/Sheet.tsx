@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,7 +28,12 @@ interface SheetProps {
 }
 
 /** Open while mounted. It is a portal, since a native Modal can freeze iOS during navigation. */
-export function Sheet({ title, onClose, children, footer, holdsRows }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  // A portal lies over the whole stack, so it would also cover a screen that a link opens.
+  return useIsFocused() && <ShownSheet {...props} />;
+}
+
+function ShownSheet({ title, onClose, children, footer, holdsRows }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 

@@ -15,6 +15,8 @@ jest.mock("@react-native-community/datetimepicker", () => {
   };
 });
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 const onPick = jest.fn();
 const onCancel = jest.fn();
 const LATE_ON_THE_12TH = new Date(2027, 2, 12, 23, 30);
