@@ -34,6 +34,12 @@ test("a report is printed on A4", async () => {
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
 });
 
+test("a report is printed in its own text size, whatever the phone's", async () => {
+  await documents.printPdf("<h1>Snags</h1>", 36);
+
+  expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+});
+
 test("the margin is given in the way that the platform reads", async () => {
   await documents.printPdf("<h1>Snags</h1>", 36);
 

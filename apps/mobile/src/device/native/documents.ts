@@ -7,6 +7,8 @@ import type { Documents } from "../storage";
 import { fileAt } from "./files";
 
 const A4_POINTS = { width: 595, height: 842 };
+/** Left out, Android prints in the text size of the phone's settings. */
+const TEXT_ZOOM_PERCENT = 100;
 
 async function pickFolder(): Promise<Directory | null> {
   try {
@@ -44,7 +46,7 @@ export const documents: Documents = {
       Platform.OS === "ios"
         ? { html, margins: { top: margin, right: margin, bottom: margin, left: margin } }
         : { html: `${html}<style>@page { margin: ${margin}pt }</style>` };
-    const { uri } = await printToFileAsync({ ...page, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ ...page, ...A4_POINTS, textZoom: TEXT_ZOOM_PERCENT });
     return uri;
   },
 
