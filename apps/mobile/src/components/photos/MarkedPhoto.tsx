@@ -46,6 +46,8 @@ export function MarkedPhoto({
         recyclingKey={photo.id}
         cachePolicy="memory"
         allowDownscaling={quality === "small"}
+        // iOS would otherwise decode and cache the whole photo for a thumbnail.
+        enforceEarlyResizing={quality === "small"}
         style={size}
       />
       <Markup shapes={shapes ?? saved} size={size} />
