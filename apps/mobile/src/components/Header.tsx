@@ -23,9 +23,9 @@ export function Header({
   children: ReactNode;
   actions?: ReactNode;
 }): ReactNode {
-  const insets = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <StatusBar style="light" />
       <View style={[layout.line, styles.bar]}>
         <View style={styles.leading}>{children}</View>
