@@ -1,5 +1,6 @@
 import type { Member } from "@plumbmark/shared";
 import { eq } from "drizzle-orm";
+import { alphabetically } from "../services/alphabetically";
 import type { Db } from "./database";
 import { listRows, shownField } from "./rows";
 
@@ -18,5 +19,5 @@ export async function listCompanyMembers(
   companyId: string,
 ): Promise<Member[]> {
   const members = await listRows(db, projectId, "member", eq(shownField("companyId"), companyId));
-  return members.sort((a, b) => a.name.localeCompare(b.name));
+  return members.sort((a, b) => alphabetically(a.name, b.name));
 }

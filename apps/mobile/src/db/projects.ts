@@ -2,6 +2,7 @@ import { accessOn, dayIn, findStanding, openLedger } from "@plumbmark/shared";
 import type { Access, Area, CalendarDay, Company, Project, Standing } from "@plumbmark/shared";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
+import { alphabetically } from "../services/alphabetically";
 import type { Db } from "./database";
 import { findOwnMember } from "./members";
 import type { Memo } from "./memos";
@@ -69,7 +70,7 @@ export async function findProjectBasics(
   return {
     ...membership,
     areas: await listRows(db, projectId, "area"),
-    companies: companies.sort((a, b) => a.name.localeCompare(b.name)),
+    companies: companies.sort((a, b) => alphabetically(a.name, b.name)),
     setupRevision,
   };
 }

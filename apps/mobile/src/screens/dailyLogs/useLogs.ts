@@ -1,4 +1,5 @@
 import { canSee, entityRow, type DailyLog } from "@plumbmark/shared";
+import { compareDesc } from "date-fns";
 import { getRows } from "../../db/rows";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useRows } from "../../hooks/useRows";
@@ -9,7 +10,7 @@ export function useLogs(): DailyLog[] | undefined {
   const { access } = useProject();
   return useRows("dailyLog")
     ?.filter((log) => canSee(access, entityRow("dailyLog", log)))
-    .sort((a, b) => b.date.localeCompare(a.date) || b.createdAt.localeCompare(a.createdAt));
+    .sort((a, b) => compareDesc(a.date, b.date) || compareDesc(a.createdAt, b.createdAt));
 }
 
 /** A log goes on naming a company that has since been deleted. */

@@ -6,6 +6,7 @@ import {
   type NoticeState,
   type Op,
 } from "@plumbmark/shared";
+import { compareAsc } from "date-fns";
 import type { Db } from "../../db/database";
 import { listItemsAbout } from "../../db/outbox";
 import type { Viewpoint } from "../../db/projects";
@@ -52,7 +53,7 @@ export async function readTimeline(
   const waiting = await listItemsAbout(db, rootId, "waiting");
 
   const sent = entries
-    .sort((a, b) => a.at.localeCompare(b.at) || a.changeNumber - b.changeNumber)
+    .sort((a, b) => compareAsc(a.at, b.at) || a.changeNumber - b.changeNumber)
     .map((entry) => ({
       ...entry,
       entity: entry.entityType,

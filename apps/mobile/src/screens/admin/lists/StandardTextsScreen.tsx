@@ -2,6 +2,7 @@ import { standardTextFields } from "@plumbmark/shared";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import type { ReactNode } from "react";
 import { useRows } from "../../../hooks/useRows";
+import { alphabetically } from "../../../services/alphabetically";
 import { NameListScreen } from "../NameListScreen";
 
 export function StandardTextsScreen(): ReactNode {
@@ -10,7 +11,7 @@ export function StandardTextsScreen(): ReactNode {
     <NameListScreen
       of="texts"
       icon={MessageSquareText}
-      items={texts && [...texts].sort((a, b) => a.text.localeCompare(b.text))}
+      items={texts && [...texts].sort((a, b) => alphabetically(a.text, b.text))}
       nameOf={({ text }) => text}
       subjectOf={(row) => ({ entity: "standardText", row })}
       rule={standardTextFields.shape.text}

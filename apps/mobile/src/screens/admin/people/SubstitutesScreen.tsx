@@ -1,4 +1,5 @@
 import { formatDay, isActiveOn, type CalendarDay, type Substitution } from "@plumbmark/shared";
+import { compareAsc } from "date-fns";
 import Plus from "lucide-react-native/icons/plus";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -24,7 +25,7 @@ function phaseOn(today: CalendarDay, substitution: Substitution): keyof typeof P
 
 /** Those to come by their first day, and then the ended ones, the latest first. */
 function inOrder(substitutions: Substitution[], today: CalendarDay): Substitution[] {
-  const byStart = [...substitutions].sort((a, b) => a.from.localeCompare(b.from));
+  const byStart = [...substitutions].sort((a, b) => compareAsc(a.from, b.from));
   const hasEnded = (substitution: Substitution): boolean => substitution.to < today;
   return [...byStart.filter((one) => !hasEnded(one)), ...byStart.filter(hasEnded).reverse()];
 }
