@@ -29,6 +29,8 @@ export function syncRoutes(app: Api, dependencies: Dependencies): void {
     {
       ...unchecked,
       compress: {},
+      // Its headers would be half of every poll, and a browser can't open a route that needs a token.
+      helmet: false,
       schema: { querystring: pullQuerySchema, response: { 200: pullResponseSchema } },
     },
     ({ userId, query }) => pull(dependencies, userId, query),
