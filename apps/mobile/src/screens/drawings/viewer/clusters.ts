@@ -14,7 +14,7 @@ export interface Cluster extends Point {
 
 /** The markers for what is in view, in sheet pixels. */
 export function clusterPins(pins: TaskPin[], sheet: Size, outlook: Outlook): Cluster[] {
-  const inView = pins.filter((pin) => isInside(outlook, pin.x * sheet.width, pin.y * sheet.height));
+  const inView = pinsIn(outlook, pins, sheet);
   const tapReach = LEAST_DISTANCE / outlook.scale;
   // Markers this far apart can't be more than the most, however the pins lie.
   const crowdReach = Math.sqrt((outlook.width * outlook.height) / MOST_MARKERS) * 1.2;
@@ -50,11 +50,10 @@ function joinWithin(reach: number, pins: TaskPin[], sheet: Size): Cluster[] {
   return clusters;
 }
 
-function isInside(outlook: Outlook, x: number, y: number): boolean {
-  return (
-    x >= outlook.x &&
-    x <= outlook.x + outlook.width &&
-    y >= outlook.y &&
-    y <= outlook.y + outlook.height
-  );
+function pinsIn(outlook: Outlook, pins: TaskPin[], sheet: Size): TaskPin[] {
+  const left = outlook.x / sheet.width;
+  const right = (outlook.x + outlook.width) / sheet.width;
+  const top = outlook.y / sheet.height;
+  const bottom = (outlook.y + outlook.height) / sheet.height;
+  return pins.filter(({ x, y }) => x >= left && x <= right && y >= top && y <= bottom);
 }
