@@ -180,6 +180,29 @@ describe("accepting", () => {
     ]);
   });
 
+  test("puts a returning member's new role in history", async () => {
+    const { email, memberId } = await site.addPerson("Eva Ford", "supervisor");
+    await admin.save(update("member", memberId, { active: { from: true, to: false } }));
+
+    await acceptAs(server, "Eva Ford", (await invite({ email, role: "viewer" })).token);
+
+    expect((await admin.rows("historyEntry")).at(-1)).toMatchObject({
+      entityId: memberId,
+      actorId: memberId,
+      diffJson: expect.stringContaining('"role":{"from":"supervisor","to":"viewer"}'),
+    });
+  });
+
+  test("restarts a returning member's pull", async () => {
+    const { email, memberId, call } = await site.addPerson("Ida Ford", "viewer");
+    await admin.save(update("member", memberId, { active: { from: true, to: false } }));
+    const { cursor } = (await call(`/sync/pull?projectId=${site.id}`)).body;
+
+    await acceptAs(server, "Ida Ford", (await invite({ email, role: "viewer" })).token);
+
+    expect((await call(`/sync/pull?projectId=${site.id}&since=${cursor}`)).body.restart).toBe(true);
+  });
+
   test("is refused when the company has been deleted since", async () => {
     const companyId = await site.addCompany("Gone Roofing");
     const { token } = await invite({ companyId });

@@ -1,4 +1,4 @@
-import { entityRow } from "@plumbmark/shared";
+import { entityRow, withAccessCounted } from "@plumbmark/shared";
 import type { EntityName, EntityRow, FileEntity, Rows, User } from "@plumbmark/shared";
 import { anId } from "../support/builders";
 import type { NodeCoreDevice } from "../support/device";
@@ -59,6 +59,10 @@ export function createFakeBackend({ now = () => new Date(), pageSize = 1_000 } =
       const subject: EntityRow = entityRow<EntityName>(entity, { ...row });
       if (subject.entity === "task") {
         subject.row.number ??= ++store.countersOf(row.projectId).lastTaskNumber;
+      }
+      if (subject.entity === "member") {
+        const before = store.rows("member").find(({ id }) => id === row.id);
+        if (before) subject.row = withAccessCounted(before, subject.row);
       }
       return store.write(row.projectId, [subject])[0]?.row as Rows[E];
     },

@@ -175,3 +175,11 @@ test("a building's counts include its floors", async () => {
     overdue: 1,
   });
 });
+
+test("a draft stays in the list when its area has been deleted", async () => {
+  const { backend, site, put, titles } = await aList();
+  const yard = backend.put("area", anArea({ deleted: true }));
+  put({ title: "Loose slab", status: "draft", areaId: yard.id, createdBy: site.supervisor.id });
+
+  expect(await titles()).toEqual(["Loose slab"]);
+});

@@ -1,7 +1,7 @@
 import type { Point, Task, TaskStatus } from "@plumbmark/shared";
 import { and, count, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Db } from "./database";
-import { getRow, getRows } from "./rows";
+import { getRow, getRows, listRows, shownField } from "./rows";
 import { taskIndex } from "./schema";
 import { isFiltering, passesFilter, type TaskFilter, type TaskScope } from "./taskFilter";
 
@@ -30,7 +30,9 @@ async function areasToSearch(
   scope: TaskScope,
   filter: TaskFilter,
 ): Promise<(string | null)[]> {
-  const areaIds = [null, ...scope.areaTree.keys()];
+  // A draft outlives its area.
+  const deleted = await listRows(db, scope.project.id, "area", shownField("deleted"));
+  const areaIds = [null, ...deleted.map(({ id }) => id), ...scope.areaTree.keys()];
   if (!isFiltering(filter)) return areaIds;
   const found = await db.values<[string | null]>(sql`
     SELECT areaId FROM ${taskIndex} WHERE ${passesFilter(scope, filter)} LIMIT ${FEW_TASKS}`);

@@ -1,5 +1,15 @@
 import type { Role } from "@plumbmark/shared";
-import { boolean, date, index, pgTable, text, timestamp, unique, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { account } from "./accounts";
 import { MOMENT, project, pullIndex, syncedColumns } from "./project";
 
@@ -20,6 +30,7 @@ export const member = pgTable(
     role: text().$type<Role>().notNull(),
     active: boolean().notNull(),
     mailOwnChanges: boolean().notNull(),
+    accessChanges: integer().notNull().default(0),
   },
   (table) => [
     pullIndex("member", table),

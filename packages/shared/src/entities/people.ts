@@ -20,6 +20,8 @@ export const memberSchema = syncedRow.extend({
   userId: id,
   name: z.string(),
   email: z.string(),
+  /** How often the role, the company or `active` has changed. */
+  accessChanges: z.int().default(0),
 });
 export type Member = z.infer<typeof memberSchema>;
 

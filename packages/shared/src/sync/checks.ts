@@ -5,7 +5,8 @@ import { t } from "../texts";
 import { notFound, type Ledger } from "./ledger";
 import { findVisible } from "./lookups";
 import { entityRules } from "./rules";
-import { invalid } from "./rules/entityRule";
+import { finishedChecklist } from "./rules/checklist";
+import { invalid, isFiled } from "./rules/entityRule";
 
 type Change = Pick<PushItem, "entity" | "op" | "payload">;
 
@@ -27,6 +28,12 @@ export function checkRights(
   return grant;
 }
 
+/** A submitted log or a finished checklist: what it records, its photos too, stays as it is. */
+export function isLocked({ entity, row }: RootRow): boolean {
+  if (entity === "dailyLog") return row.status === "submitted";
+  return entity === "checklist" && row.status === "done";
+}
+
 export async function checkWritable(
   ledger: Ledger,
   item: Change,
@@ -37,10 +44,15 @@ export async function checkWritable(
     item.entity === "project" && Object.keys(item.payload).join() === "archived";
   if (project.archived && !isAboutArchiving) throw new Refusal("readOnly", t("rules.archived"));
 
-  const isSubmitted = root?.entity === "dailyLog" && root.row.status === "submitted";
+  if (root === null || !isLocked(root)) return;
   // A draft that was deleted on one device and submitted on another must not be gone for good.
   const isRestoringLog = item.entity === "dailyLog" && item.op === "restore";
-  if (isSubmitted && !isRestoringLog) throw new Refusal("readOnly", t("rules.dailyLog.submitted"));
+  if (root.entity === "dailyLog" && !isRestoringLog) {
+    throw new Refusal("readOnly", t("rules.dailyLog.submitted"));
+  }
+  // A colleague's photo may arrive after the finish. The checklist's own rule guards its answers.
+  const changesPhoto = item.entity === "photo" && item.op !== "create";
+  if (root.entity === "checklist" && changesPhoto) throw finishedChecklist();
 }
 
 /** Whether the row may be stored as it now is. A new row has no `before`. */
@@ -52,15 +64,15 @@ export async function checkRow<E extends EntityName>(
   before: Rows[E] | undefined,
 ): Promise<void> {
   const rule = entityRules[entity];
-  // What a row named before stays valid, unless that was deleted while the row itself was.
+  // What a row named before stays valid, unless that went while the row was deleted or a draft.
   const namedBefore = new Set(before && rule.references?.(before).map(String));
-  const isRestored = before?.deleted === true && !row.deleted;
+  const isBeingFiled = before !== undefined && !isFiled(before) && isFiled(row);
   for (const reference of rule.references?.(row) ?? []) {
     const [named, id] = reference;
     if (id === null) continue;
     const isNew = !namedBefore.has(String(reference));
     if (isNew && !(await findVisible(ledger, access, named, id))) throw notFound(named);
-    if ((isNew || isRestored) && !rule.mayNameDeleted) await checkNotDeleted(ledger, named, id);
+    if ((isNew || isBeingFiled) && !rule.mayNameDeleted) await checkNotDeleted(ledger, named, id);
   }
   await rule.check?.(row, before, ledger);
 }

@@ -15,12 +15,11 @@ export function accessFingerprint(
   { member, substitutions, members }: Standing,
   today: CalendarDay,
 ): string {
-  const lastChange = Math.max(
-    ...[member, ...substitutions, ...members].map((row) => row.changeNumber),
-  );
+  const accessChanges = [member, ...members].reduce((sum, row) => sum + row.accessChanges, 0);
+  const lastChange = Math.max(0, ...substitutions.map((row) => row.changeNumber));
   const begun = substitutions.filter((substitution) => substitution.from <= today);
   const ended = substitutions.filter((substitution) => substitution.to < today);
-  return [lastChange, begun.length, ended.length].join(".");
+  return [accessChanges, lastChange, begun.length, ended.length].join(".");
 }
 
 export function writeCursor({ view, changeNumber, startedAt }: Cursor): string {

@@ -1,3 +1,4 @@
+export { isLocked } from "./checks";
 export { isFullDownload } from "./cursor";
 export * from "./fileOwner";
 export { judgeItem, type Verdict } from "./judgeItem";
@@ -10,6 +11,7 @@ export * from "./readPage";
 export * from "./replay";
 export * from "./retry";
 export { unansweredItems } from "./rules/checklist";
+export { withAccessCounted } from "./rules/people";
 export { isHandedOver } from "./rules/task";
 export { stampRows } from "./stamping";
 export * from "./timeOrderedId";

@@ -6,6 +6,8 @@ import { mergeEdit } from "./merge";
 import type { Values } from "./mergeUnits";
 import { checkMerged, checkSettable, readEdit } from "./payloads";
 import { entityRules } from "./rules";
+import { withStoredFindings } from "./rules/checklist";
+import { withAccessCounted } from "./rules/people";
 
 type AnyRow = Rows[EntityName];
 
@@ -58,10 +60,12 @@ export function laterOf(a: string, b: string): string {
 }
 
 function proposeUpdate(row: AnyRow, item: PushItem): Proposal {
-  const edit = readEdit(item.entity, item.payload);
+  const sent = readEdit(item.entity, item.payload);
+  const edit = "answers" in row ? withStoredFindings(row, sent) : sent;
   const { values, editTimes, diff } = mergeEdit(row, edit, item.editedAt);
   checkMerged(item.entity, values);
-  return { row: edited(row, item, { ...values, editTimes }), diff };
+  const merged = "accessChanges" in row ? withAccessCounted(row, values) : values;
+  return { row: edited(row, item, { ...merged, editTimes }), diff };
 }
 
 export function readMove({ entity, payload }: PushItem): MovePayload {

@@ -63,3 +63,22 @@ test("a midnight in the middle of a substitution restarts nothing", async () => 
 
   expect((await painter.pull(cursor)).restart).toBe(false);
 });
+
+test("switching off mail about one's own changes restarts nothing", async () => {
+  const { tiler, site } = await siteOnFake();
+  const { cursor } = await tiler.pull();
+
+  await tiler.save(updating("member", site.tiler, { mailOwnChanges: false }));
+
+  expect((await tiler.pull(cursor)).restart).toBe(false);
+});
+
+test("a role that was changed and changed back between two pulls restarts the pull", async () => {
+  const { admin, tiler, site } = await siteOnFake();
+  const { cursor } = await tiler.pull();
+
+  const asViewer = await admin.save(updating("member", site.tiler, { role: "viewer" }));
+  await admin.save(updating("member", asViewer, { role: "contractor" }));
+
+  expect((await tiler.pull(cursor)).restart).toBe(true);
+});

@@ -6,7 +6,13 @@ import {
   type Connection,
   type StoredInvitation,
 } from "@plumbmark/db";
-import { invitationRequestSchema, Refusal, t } from "@plumbmark/shared";
+import {
+  invitationRequestSchema,
+  Refusal,
+  t,
+  updatePayload,
+  withAccessCounted,
+} from "@plumbmark/shared";
 import type {
   AcceptInvitationRequest,
   InvitationPreview,
@@ -14,7 +20,8 @@ import type {
 } from "@plumbmark/shared";
 import { eq } from "drizzle-orm";
 import type { Dependencies } from "../../dependencies";
-import { newMember } from "../projects/newRows";
+import { accessOf } from "../projects/membership";
+import { newMember, newUpdateEntry } from "../projects/newRows";
 import { writeProject, type LockedProject } from "../projects/transactions";
 import { findAccountByEmail, hashPassword } from "./accounts";
 import { findUsableInvitation, isUsableInvitation } from "./invitations";
@@ -100,10 +107,18 @@ async function join(
 
   const [earlier] = await project.source.find("member", "userId", [account.id]);
   if (earlier?.active) return;
-  const row = earlier
-    ? { ...earlier, role, companyId, active: true, updatedAt: project.now.toISOString() }
-    : newMember(project, account, { role, companyId });
-  await project.save([{ entity: "member", row }]);
+  if (!earlier) {
+    const row = newMember(project, account, { role, companyId });
+    await project.save([{ entity: "member", row }]);
+    return;
+  }
+
+  const changes = { role, companyId, active: true };
+  const row = { ...withAccessCounted(earlier, changes), updatedAt: project.now.toISOString() };
+  const member = { entity: "member", row } as const;
+  const actor = await accessOf(project, account.id);
+  const diff = updatePayload(earlier, changes);
+  await project.save([member, newUpdateEntry(project, actor, member, diff)]);
 }
 
 async function needUsableInvitation(

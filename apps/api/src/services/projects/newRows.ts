@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Account } from "@plumbmark/db";
-import { timeOrderedId, type Member, type SyncedRow } from "@plumbmark/shared";
+import { grantFor, timeOrderedId } from "@plumbmark/shared";
+import type { Access, EntityRow, Member, SyncedRow, UpdatePayload } from "@plumbmark/shared";
 import type { ProjectView } from "./transactions";
 
 /** What every row that the server makes begins with. */
@@ -33,5 +34,31 @@ export function newMember(
     companyId,
     active: true,
     mailOwnChanges: true,
+    accessChanges: 0,
+  };
+}
+
+/** History for a change to the project's set-up that came by another way than a push. */
+export function newUpdateEntry(
+  project: ProjectView,
+  actor: Access,
+  subject: EntityRow,
+  diff: UpdatePayload,
+): EntityRow {
+  const grant = grantFor(actor, { op: "update", subject, root: null });
+  return {
+    entity: "historyEntry",
+    row: {
+      ...newServerRow(project),
+      createdBy: actor.memberId,
+      entityType: subject.entity,
+      entityId: subject.row.id,
+      actorId: actor.memberId,
+      onBehalfOfId: grant && grant.memberId !== actor.memberId ? grant.memberId : null,
+      action: "update",
+      diffJson: JSON.stringify(diff),
+      note: "",
+      at: project.now.toISOString(),
+    },
   };
 }

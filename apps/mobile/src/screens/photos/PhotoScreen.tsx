@@ -2,6 +2,7 @@ import {
   can,
   entityRow,
   formatInstant,
+  isLocked,
   type Photo,
   type RootRow,
   type Size,
@@ -42,8 +43,7 @@ function PhotoPage({ photo, root }: { photo: Photo; root: RootRow }): ReactNode 
   const { access, project, today, home } = useProject();
   const nameOf = useMemberNames([photo.createdBy]);
 
-  const isReadOnly =
-    project.archived || (root.entity === "dailyLog" && root.row.status === "submitted");
+  const isReadOnly = project.archived || isLocked(root);
   const subject = entityRow("photo", photo);
   const mayMarkUp = !isReadOnly && can(access, { op: "update", subject, root });
 

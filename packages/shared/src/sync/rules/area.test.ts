@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { deleting, updating } from "../../../../../test/support/items";
+import { deleting, opening, updating } from "../../../../../test/support/items";
 import { siteOnFake } from "../../../../../test/support/siteOn";
 import type { WireClient } from "../../../../../test/support/wireClient";
 
@@ -67,4 +67,29 @@ test("a move is refused when an area under the moved one would lie too deep", as
   const { message } = await admin.send(updating("area", site.building, { parentId }));
 
   expect(message).toBe(TOO_DEEP);
+});
+
+async function withDraftInYard() {
+  const scene = await siteOnFake();
+  const yard = await scene.admin.create("area", { kind: "zone", name: "Yard" });
+  const draft = await scene.supervisor.create("task", {
+    ...scene.site.taskFields,
+    areaId: yard.id,
+  });
+  return { ...scene, yard, draft };
+}
+
+test("someone's draft doesn't keep an area from being deleted", async () => {
+  const { admin, yard } = await withDraftInYard();
+
+  expect((await admin.send(deleting("area", yard))).outcome).toBe("accepted");
+});
+
+test("a draft can't be opened in an area that has been deleted", async () => {
+  const { admin, supervisor, yard, draft } = await withDraftInYard();
+  await admin.save(deleting("area", yard));
+
+  const { message } = await supervisor.send(opening(draft.id));
+
+  expect(message).toBe("The area Yard has been deleted.");
 });

@@ -3,7 +3,7 @@ import type { Area } from "../../entities";
 import { LIMITS } from "../../limits";
 import { t } from "../../texts";
 import type { Ledger } from "../ledger";
-import { EDIT_OPS, invalid, isLive, type EntityRule } from "./entityRule";
+import { EDIT_OPS, invalid, isFiled, isLive, type EntityRule } from "./entityRule";
 
 export const areaRule: EntityRule<Area> = {
   ops: EDIT_OPS,
@@ -37,6 +37,6 @@ async function checkEmpty(area: Area, ledger: Ledger): Promise<void> {
     (await ledger.where("area", "parentId", area.id)).some(isLive) ||
     (await ledger.where("drawing", "areaId", area.id)).some(isLive) ||
     (await ledger.where("checklist", "areaId", area.id)).some(isLive) ||
-    (await ledger.where("task", "areaId", area.id)).some(isLive);
+    (await ledger.where("task", "areaId", area.id)).some(isFiled);
   if (isInUse) throw invalid(t("rules.area.inUse", { name: area.name }));
 }

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { anId } from "../../../../../test/support/builders";
 import {
   deleting,
@@ -74,4 +74,72 @@ test("an item's photo hangs on the checklist", async () => {
   const photo = await supervisor.save(photographing(item, "checklistItem"));
 
   expect(photo).toMatchObject({ rootEntity: "checklist", rootId: checklist.id });
+});
+
+describe("a finished checklist", () => {
+  async function withFinished() {
+    const scene = await withChecklist();
+    const { supervisor, checklist, item, answering } = scene;
+    const photo = await supervisor.save(photographing(item, "checklistItem"));
+    await supervisor.save(
+      answering({ result: "notOk", note: "Leak" }),
+      moving("checklist", checklist, "done"),
+    );
+    return { ...scene, photo };
+  }
+
+  test("refuses a colleague's late answer", async () => {
+    const { inspector, answering } = await withFinished();
+
+    const { message } = await inspector.send(answering({ result: "ok" }));
+
+    expect(message).toBe("This checklist has been finished and can't be changed.");
+  });
+
+  test("can't be moved to another area", async () => {
+    const { supervisor, site, checklist } = await withFinished();
+
+    const { code } = await supervisor.send(
+      updating("checklist", checklist, { areaId: site.building.id }),
+    );
+
+    expect(code).toBe("readOnly");
+  });
+
+  test("keeps its photos", async () => {
+    const { supervisor, photo } = await withFinished();
+
+    expect((await supervisor.send(deleting("photo", photo))).code).toBe("readOnly");
+  });
+
+  test("takes a colleague's late photo with its bytes", async () => {
+    const { inspector, item } = await withFinished();
+
+    const late = await inspector.save(photographing(item, "checklistItem"));
+
+    expect((await inspector.upload("photo", late.id, Uint8Array.of(1))).status).toBe(200);
+  });
+
+  test("takes a link to a task from someone who hasn't seen the answer's note", async () => {
+    const { inspector, checklist, item, task } = await withFinished();
+    const answer = { itemId: item.id, result: "notOk" };
+    const seen = { ...checklist, answers: [answer] };
+
+    const linked = await inspector.save(
+      updating("checklist", seen, { answers: [{ ...answer, taskId: task.id }] }),
+    );
+
+    expect(linked).toMatchObject({ answers: [{ note: "Leak", taskId: task.id }] });
+  });
+
+  test("can be deleted and restored", async () => {
+    const { admin, checklist } = await withFinished();
+
+    const results = await admin.push([
+      deleting("checklist", checklist),
+      restoring("checklist", checklist),
+    ]);
+
+    expect(results.map(({ outcome }) => outcome)).toEqual(["accepted", "accepted"]);
+  });
 });

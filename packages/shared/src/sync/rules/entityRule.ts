@@ -34,3 +34,8 @@ export function invalid(message: string): Refusal {
 export function isLive(row: SyncedRow): boolean {
   return !row.deleted;
 }
+
+/** Only its author sees a draft, so it can't keep an admin from deleting its area or company. */
+export function isFiled(row: SyncedRow & { status?: string }): boolean {
+  return isLive(row) && row.status !== "draft";
+}

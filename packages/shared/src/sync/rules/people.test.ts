@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { creating, deleting, updating } from "../../../../../test/support/items";
+import { creating, deleting, opening, updating } from "../../../../../test/support/items";
 import { siteOnFake } from "../../../../../test/support/siteOn";
 
 test.each([{ role: "viewer" }, { active: false }])(
@@ -69,3 +69,17 @@ test.each([
     expect(result.message).toBe(message);
   },
 );
+
+test("a draft whose company has been deleted under it can't be opened", async () => {
+  const { admin, supervisor, site } = await siteOnFake();
+  const roofers = await admin.create("company", { name: "Roofers" });
+  const draft = await supervisor.create("task", {
+    ...site.taskFields,
+    responsibleCompanyId: roofers.id,
+  });
+  await admin.save(deleting("company", roofers));
+
+  const { message } = await supervisor.send(opening(draft.id));
+
+  expect(message).toBe("The company Roofers has been deleted.");
+});

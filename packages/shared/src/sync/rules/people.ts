@@ -1,6 +1,6 @@
 import type { Company, Member, Substitution } from "../../entities";
 import { t } from "../../texts";
-import { EDIT_OPS, invalid, isLive, type EntityRule } from "./entityRule";
+import { EDIT_OPS, invalid, isFiled, type EntityRule } from "./entityRule";
 
 export const companyRule: EntityRule<Company> = {
   ops: EDIT_OPS,
@@ -8,13 +8,23 @@ export const companyRule: EntityRule<Company> = {
     if (!company.deleted || before?.deleted) return;
     const isInUse =
       (await ledger.where("member", "companyId", company.id)).some((member) => member.active) ||
-      (await ledger.where("task", "responsibleCompanyId", company.id)).some(isLive);
+      (await ledger.where("task", "responsibleCompanyId", company.id)).some(isFiled);
     if (isInUse) throw invalid(t("rules.company.inUse", { name: company.name }));
   },
 };
 
 function isActiveAdmin(member: Member): boolean {
   return member.active && member.role === "admin";
+}
+
+/** The member as changed, with one more in `accessChanges` if their rights may now differ. */
+export function withAccessCounted(before: Member, changes: Partial<Member>): Member {
+  const after = { ...before, ...changes };
+  const isChanged =
+    after.role !== before.role ||
+    after.companyId !== before.companyId ||
+    after.active !== before.active;
+  return { ...after, accessChanges: before.accessChanges + (isChanged ? 1 : 0) };
 }
 
 /** A member comes from an invitation, and is deactivated instead of deleted. */

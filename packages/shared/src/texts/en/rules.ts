@@ -47,6 +47,7 @@ export const rules = {
   },
   checklist: {
     unknownItem: "An answer names an item that isn't on this checklist.",
+    finished: "This checklist has been finished and can't be changed.",
     unanswered: "A finished checklist needs an answer to every item.",
   },
   dailyLog: { submitted: "This log has been submitted and can't be changed." },

@@ -1,0 +1,1 @@
+ALTER TABLE "member" ADD COLUMN "accessChanges" integer DEFAULT 0 NOT NULL;
