@@ -187,6 +187,12 @@ describe("a mail that had to wait", () => {
     expect(await namesMailed(mendMailServer)).toEqual(["Sam Stone"]);
   });
 
+  test("isn't sent about a task that has been deleted since", async () => {
+    await site.supervisor.save(remove("task", taskId));
+
+    expect(await namesMailed(mendMailServer)).toEqual([]);
+  });
+
   test("isn't sent to a company that has lost the task since", async () => {
     await site.supervisor.save(handToPainters(taskId));
 

@@ -33,7 +33,7 @@ export interface News {
 
 const moveSchema = z.object({ from: z.enum(TASK_STATUSES), to: z.enum(TASK_STATUSES) });
 
-/** What a mail may tell its recipient now. A task that they can no longer see is left out. */
+/** What a mail may tell its recipient now. A task that is deleted or hidden is left out. */
 export async function readNews(
   { projectId, ledger, now }: ProjectView,
   { PUBLIC_URL }: Settings,
@@ -49,7 +49,7 @@ export async function readNews(
   const items: NewsItem[] = [];
   for (const change of changes) {
     const task = await findVisible(ledger, access, "task", change.taskId);
-    if (!task) continue;
+    if (!task || task.deleted) continue;
     const entry = await ledger.need("historyEntry", change.historyEntryId);
     items.push({
       change,
