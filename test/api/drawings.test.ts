@@ -77,6 +77,40 @@ describe("a drawing that has a version", () => {
     ]).toEqual([1, "page 1 of pages 1 A", "pages 1 A"]);
   });
 
+  const georef = { lat: 59.9, lng: 10.7, rotation: 0, scale: 80 };
+
+  test.each([
+    ["keeps its georeference for a sheet of the same shape", "pages 1 B", georef],
+    ["loses its georeference to a sheet of another shape", "pages 1 square", null],
+  ])("%s", async (_name, file, expected) => {
+    await admin.save(update("drawing", planId, { georef: { from: null, to: georef } }));
+
+    await convert(file);
+
+    expect(await drawing()).toMatchObject({ version: 2, georef: expected });
+  });
+
+  test("has the sender of the next in its history", async () => {
+    await convert("pages 1 B");
+
+    const { fileUrl, earlierVersions } = await drawing();
+    expect((await admin.rows("historyEntry")).at(-1)).toMatchObject({
+      entityId: planId,
+      actorId: admin.memberId,
+      diffJson: JSON.stringify({ fileUrl: { from: earlierVersions[0].fileUrl, to: fileUrl } }),
+    });
+  });
+
+  test("is dated with the upload while the next is converted", async () => {
+    const before = await drawing();
+
+    const finish = await startSlowConversion("pages 1 dated");
+    const during = await drawing();
+    await finish();
+
+    expect(Date.parse(during.updatedAt)).toBeGreaterThan(Date.parse(before.updatedAt));
+  });
+
   test("gets no new version from the same bytes", async () => {
     await convert("pages 1 A");
 

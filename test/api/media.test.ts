@@ -204,6 +204,30 @@ describe("the project's logo", () => {
     expect(await tiler.rows("project")).toMatchObject([{ logoUrl: body.remoteUrl }]);
   });
 
+  test("has its sender in history", async () => {
+    await admin.upload("project", site.id, await aJpeg({ width: 90, height: 30 }));
+
+    expect((await admin.rows("historyEntry")).at(-1)).toMatchObject({
+      entityType: "project",
+      action: "update",
+      actorId: admin.memberId,
+    });
+  });
+
+  test("can be removed", async () => {
+    const { body } = await admin.upload("project", site.id, jpeg);
+
+    await admin.save(update("project", site.id, { logoUrl: { from: body.remoteUrl, to: null } }));
+
+    expect(await tiler.rows("project")).toMatchObject([{ logoUrl: null }]);
+  });
+
+  test("can't be given an address by an edit", async () => {
+    const pointing = update("project", site.id, { logoUrl: { from: null, to: "/media/other" } });
+
+    await expect(admin.save(pointing)).rejects.toThrow("Report logo");
+  });
+
   test("is shrunk to 1024 px", async () => {
     const { body } = await admin.upload(
       "project",

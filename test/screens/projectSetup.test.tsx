@@ -119,6 +119,28 @@ describe("project details", () => {
     await expectStored("project", { logoUrl: expect.stringContaining("/media/") });
   });
 
+  test("remove the logo", async () => {
+    const { backend, site, openAs, expectStored } = aScene();
+    const logoUrl = backend.putFile("project", site.project.id, Uint8Array.of(1));
+    backend.put("project", { ...site.project, logoUrl });
+    await openAs("admin", "/details");
+
+    await tap("Remove logo");
+
+    await expectStored("project", { logoUrl: null });
+  });
+
+  test("remove a logo that has yet to be sent", async () => {
+    const { backend, openAs } = aScene();
+    await openAs("admin", "/details");
+    await see("No logo yet");
+    backend.setMode("offline");
+
+    await tap("Gallery", "Remove logo");
+
+    expect(await see("No logo yet")).toBeOnTheScreen();
+  });
+
   test("refuse a logo that isn't a picture", async () => {
     const phone = await aScene().openAs("admin", "/details");
     phone.controls.nextDocuments([{ name: "Logo.pdf", content: "%PDF" }]);

@@ -21,7 +21,7 @@ export function scriptedConverter() {
     }
     const sheet = async (page: number) => ({
       width: 4000,
-      height: 3000,
+      height: text.endsWith("square") ? 4000 : 3000,
       warnings: [],
       archivePath: await output(`page ${page}`),
     });

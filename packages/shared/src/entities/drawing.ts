@@ -8,7 +8,7 @@ export type DrawingFormat = (typeof DRAWING_FORMATS)[number];
 export const CONVERSION_STATES = ["processing", "ready", "failed"] as const;
 export type ConversionState = (typeof CONVERSION_STATES)[number];
 
-/** Where a sheet lies on the ground. It names no pixel, so it holds for a new version too. */
+/** Where a sheet lies on the ground. It names no pixel, so it fits any version of the same shape. */
 export const georefSchema = z.object({
   /** The sheet's top left corner. */
   lat: latitude,

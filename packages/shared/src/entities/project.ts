@@ -10,6 +10,8 @@ export const projectFields = z.object({
   handoverDate: orNull(day),
   archived: z.boolean().default(false),
 });
+/** A logo arrives as an upload, so an edit can only remove it. */
+export const projectEditFields = projectFields.extend({ logoUrl: z.null() });
 export const projectSchema = syncedRow.extend({ ...projectFields.shape, logoUrl: fileAddress });
 export type Project = z.infer<typeof projectSchema>;
 

@@ -20,7 +20,7 @@ import {
   substitutionSchema,
 } from "./people";
 import { photoFields, photoSchema } from "./photo";
-import { areaFields, areaSchema, projectFields, projectSchema } from "./project";
+import { areaFields, areaSchema, projectEditFields, projectSchema } from "./project";
 import { siteWalkFields, siteWalkSchema, voiceNoteFields, voiceNoteSchema } from "./siteWalk";
 import { commentFields, commentSchema, taskFields, taskSchema } from "./task";
 
@@ -28,7 +28,7 @@ const noFields = z.object({});
 
 /** Each entity's whole row, and the fields of it that a person sets. */
 const schemas = {
-  project: { row: projectSchema, fields: projectFields },
+  project: { row: projectSchema, fields: projectEditFields },
   company: { row: companySchema, fields: companyFields },
   member: { row: memberSchema, fields: memberFields },
   substitution: { row: substitutionSchema, fields: substitutionFields },

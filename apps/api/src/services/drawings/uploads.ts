@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { tables, type Upload } from "@plumbmark/db";
-import { entityRow, type EntityRow } from "@plumbmark/shared";
+import { entityRow, type Access, type EntityRow } from "@plumbmark/shared";
 import { and, desc, eq } from "drizzle-orm";
 import type { Dependencies } from "../../dependencies";
+import { newUpdateEntry } from "../projects/newRows";
 import type { LockedProject, ProjectView } from "../projects/transactions";
 
 const { upload } = tables;
@@ -25,9 +26,11 @@ export function findUploads(
 export async function queueConversion(
   { jobs }: Dependencies,
   project: LockedProject,
-  { entity, row }: EntityRow<Upload["entity"]>,
+  sender: Access,
+  subject: EntityRow<Upload["entity"]>,
   fileUrl: string,
 ): Promise<void> {
+  const { entity, row } = subject;
   const owner = { entity, entityId: row.id };
   const [latest] = await findUploads(project, owner);
   if (latest?.fileUrl === fileUrl && latest.state !== "failed") return;
@@ -35,5 +38,9 @@ export async function queueConversion(
   const id = randomUUID();
   await project.tx.insert(upload).values({ ...owner, id, projectId: project.projectId, fileUrl });
   await jobs.add(project.tx, "conversion", [id]);
-  await project.save([entityRow(entity, { ...row, state: "processing", error: null })]);
+  const updatedAt = project.now.toISOString();
+  await project.save([
+    entityRow(entity, { ...row, state: "processing", error: null, updatedAt }),
+    newUpdateEntry(project, sender, subject, { fileUrl: { from: row.fileUrl, to: fileUrl } }),
+  ]);
 }

@@ -3,6 +3,9 @@ import { newServerRow } from "../projects/newRows";
 import type { LockedProject } from "../projects/transactions";
 import type { Page } from "./keepResult";
 
+// Rounding to whole pixels, or printing on A3 instead of A1, changes a sheet's shape by less.
+const SHAPE_TOLERANCE = 0.002;
+
 /** Why a file that converted can't be this drawing's next version, or null if it can. */
 export function findMisfit(drawing: Drawing, pages: Page[]): string | null {
   const page = pageFor(drawing, pages);
@@ -72,5 +75,12 @@ function withVersion(drawing: Drawing, page: Page | undefined): Drawing {
   if (drawing.fileUrl === null) return { ...drawing, ...page };
 
   const earlierVersions = [...drawing.earlierVersions, drawingVersionSchema.parse(drawing)];
-  return { ...drawing, ...page, version: drawing.version + 1, earlierVersions };
+  const georef = hasSameShape(drawing, page) ? drawing.georef : null;
+  return { ...drawing, ...page, version: drawing.version + 1, earlierVersions, georef };
+}
+
+function hasSameShape(old: Drawing, next: Page): boolean {
+  if (!old.width || !old.height || !next.width || !next.height) return false;
+  const stretch = next.width / next.height / (old.width / old.height);
+  return Math.abs(stretch - 1) < SHAPE_TOLERANCE;
 }

@@ -1,10 +1,11 @@
 import { join } from "node:path";
 import type { Readable } from "node:stream";
 import { findFileOwner, MAX_FILE_BYTES, Refusal, t } from "@plumbmark/shared";
-import type { EntityRow, FileEntity, UploadFields } from "@plumbmark/shared";
+import type { Access, EntityRow, FileEntity, UploadFields } from "@plumbmark/shared";
 import type { Dependencies } from "../../dependencies";
 import { queueConversion } from "../drawings/uploads";
 import { accessOf } from "../projects/membership";
+import { newUpdateEntry } from "../projects/newRows";
 import {
   readProject,
   writeProject,
@@ -27,8 +28,8 @@ export async function receiveUpload(
 ): Promise<string> {
   const { storage } = dependencies;
   // Asked first too, so that nothing is stored for someone who may not send it.
-  const owner = await readProject(dependencies, fields.projectId, (project) =>
-    needOwner(project, userId, fields),
+  const owner = await readProject(dependencies, fields.projectId, async (project) =>
+    needOwner(project, await accessOf(project, userId), fields),
   );
 
   const file = await storage.withScratch(async (folder) => {
@@ -41,24 +42,20 @@ export async function receiveUpload(
   });
 
   await writeProject(dependencies, fields.projectId, async (project) => {
-    const subject = await needOwner(project, userId, fields);
+    const sender = await accessOf(project, userId);
+    const subject = await needOwner(project, sender, fields);
     checkMayReplace(subject, file.address);
-    await attach(dependencies, project, subject, file);
+    await attach(dependencies, project, sender, subject, file);
   });
   return file.address;
 }
 
 async function needOwner(
   project: ProjectView,
-  userId: string,
+  sender: Access,
   { entity, entityId }: UploadFields,
 ): Promise<FileRow> {
-  const owner = await findFileOwner(
-    project.ledger,
-    await accessOf(project, userId),
-    entity,
-    entityId,
-  );
+  const owner = await findFileOwner(project.ledger, sender, entity, entityId);
   if (owner.entity === "mapLayer" && owner.row.kind !== "gis") {
     throw new Refusal("invalid", t("server.media.layerTakesNoFile"));
   }
@@ -74,15 +71,22 @@ function checkMayReplace({ row }: FileRow, address: string): void {
 async function attach(
   dependencies: Dependencies,
   project: LockedProject,
+  sender: Access,
   subject: FileRow,
   { address, photo }: StoredFile,
 ): Promise<void> {
   const { entity, row } = subject;
   if (entity === "drawing" || entity === "mapLayer") {
-    await queueConversion(dependencies, project, subject, address);
+    await queueConversion(dependencies, project, sender, subject, address);
   }
   if (entity === "project" && row.logoUrl !== address) {
-    await project.save([{ entity, row: { ...row, logoUrl: address } }]);
+    const now = project.now.toISOString();
+    // Dated, so that an earlier removal that arrives late doesn't take this logo away.
+    const editTimes = { ...row.editTimes, logoUrl: now };
+    await project.save([
+      { entity, row: { ...row, logoUrl: address, updatedAt: now, editTimes } },
+      newUpdateEntry(project, sender, subject, { logoUrl: { from: row.logoUrl, to: address } }),
+    ]);
   }
   if (entity === "voiceNote" && row.remoteUrl === null) {
     await project.save([{ entity, row: { ...row, remoteUrl: address } }]);

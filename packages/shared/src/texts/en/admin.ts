@@ -30,6 +30,7 @@ export const admin = {
     inUse: "Shown on every report",
     fromFiles: "Choose a file",
     fromGallery: "Gallery",
+    remove: "Remove logo",
     notPicture: "“{{name}}” is not a PNG, JPEG or WebP picture.",
   },
   members: {

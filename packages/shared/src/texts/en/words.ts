@@ -63,6 +63,7 @@ export const words = {
     from: "From",
     georef: "Georeference",
     handoverDate: "Handover date",
+    logoUrl: "Report logo",
     items: "Items",
     kind: "Kind",
     lat: "Latitude",

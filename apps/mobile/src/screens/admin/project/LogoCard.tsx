@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import FileUp from "lucide-react-native/icons/file-up";
 import ImagesIcon from "lucide-react-native/icons/images";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,6 +20,7 @@ import { useDevice } from "../../../providers/DeviceContext";
 import { useProject } from "../../../providers/ProjectProvider";
 import { layout, sizes } from "../../../theme";
 import { logoFromFiles, logoFromGallery, type PickLogo } from "./pickLogo";
+import { removeLogo } from "./removeLogo";
 
 export function LogoCard(): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function LogoCard(): ReactNode {
     const picked = await pick(account, device);
     if (picked) await edit((editor) => editor.attachFile("project", project.id, picked));
   });
+  const remove = useAction(() => removeLogo(account, project));
 
   return (
     <Card>
@@ -74,6 +77,9 @@ export function LogoCard(): ReactNode {
             grows
           />
         </View>
+      )}
+      {maySetUp && Boolean(project.logoUrl ?? upload) && (
+        <Button label={t("admin.logo.remove")} look="plain" icon={Trash} onPress={remove.run} />
       )}
     </Card>
   );
