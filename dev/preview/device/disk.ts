@@ -49,6 +49,8 @@ export async function browserDisk(phone: string): Promise<Disk> {
     uriOf,
     exists: async (path) => (await store.match(uriOf(path))) !== undefined,
     readBytes: async (uri) => new Uint8Array(await (await read(uri)).arrayBuffer()),
+    readStart: async (uri, length) =>
+      new Uint8Array(await (await read(uri)).slice(0, length).arrayBuffer()),
     readText: async (uri) => (await read(uri)).text(),
     readBase64: async (uri) => toBase64(await read(uri)),
     write(path, content) {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { statSync } from "node:fs";
+import { createReadStream, statSync } from "node:fs";
 import { copyFile, mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { buffer } from "node:stream/consumers";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import type { Files } from "../../../apps/mobile/src/device";
 
@@ -26,6 +27,7 @@ export function nodeDisk(folder: string) {
     uriOf: (path) => pathToFileURL(fileOf(path)).href,
     exists: async (path) => statSync(fileOf(path), { throwIfNoEntry: false })?.isFile() ?? false,
     readBytes: async (uri) => new Uint8Array(await readFile(fileURLToPath(uri))),
+    readStart: (uri, length) => buffer(createReadStream(fileURLToPath(uri), { end: length - 1 })),
     readText: async (uri) => readFile(fileURLToPath(uri), "utf8"),
     readBase64: async (uri) => readFile(fileURLToPath(uri), "base64"),
     write: async (path, content) => writeFile(await withRoom(fileOf(path)), content),

@@ -57,7 +57,7 @@ export function nodeRadio(files: Files) {
   }
 
   const fetch: Fetch = async (url, outgoing) => {
-    const { status, body } = await readAnswer(await send(url, outgoing));
+    const { status, body } = await readAnswer(await send(url, outgoing), outgoing.onProgress);
     return { status, text: async () => body.toString() };
   };
 

@@ -5,9 +5,11 @@ export interface HttpRequest {
   headers: Record<string, string>;
   body?: string;
   signal: AbortSignal;
+  /** Called whenever a part of the answer arrives. */
+  onProgress?: () => void;
 }
 
-/** The part of the standard fetch that the app uses. */
+/** The part of the standard fetch that the app uses, and news of progress. */
 export type Fetch = (
   url: string,
   request: HttpRequest,

@@ -24,6 +24,8 @@ export interface Files {
   uriOf(path: string): string;
   exists(path: string): Promise<boolean>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** The first `length` bytes, or all of a shorter file. */
+  readStart(uri: string, length: number): Promise<Uint8Array>;
   readText(uri: string): Promise<string>;
   readBase64(uri: string): Promise<string>;
   write(path: string, content: Uint8Array | string): Promise<void>;

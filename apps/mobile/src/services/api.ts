@@ -30,8 +30,8 @@ const pageSchema = pullResponseSchema.extend({ rows: z.custom<RowsByEntity>(Bool
 const MEDIA_PATH = /^\/media(\/\w[\w.-]*)+$/;
 
 /** A Wi-Fi login page answers 200 to anything. No file of ours is empty or starts with a tag. */
-function isWebPage(file: Uint8Array): boolean {
-  return /^(\xEF\xBB\xBF)?\s*(<|$)/.test(String.fromCharCode(...file.subarray(0, 1_000)));
+function isWebPage(start: Uint8Array): boolean {
+  return /^(\xEF\xBB\xBF)?\s*(<|$)/.test(String.fromCharCode(...start));
 }
 
 export function createApi(device: CoreDevice, session: Session): Api {
@@ -96,7 +96,8 @@ export function createApi(device: CoreDevice, session: Session): Api {
         body: "",
       }));
       if (status !== 200) throw new ApiError("serverFault", t("sync.error.serverFault"));
-      if (isWebPage(await device.files.readBytes(device.files.uriOf(path)))) throw unreachable();
+      const start = await device.files.readStart(device.files.uriOf(path), 1_000);
+      if (isWebPage(start)) throw unreachable();
     },
   };
 }

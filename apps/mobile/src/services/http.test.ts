@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createFakeBackend } from "../../../../test/fake-backend";
 import { manualClock } from "../../../../test/support/device";
 import { aDevice, discardPhones } from "../../../../test/support/phone";
+import type { Fetch } from "../device";
 import { readAnswer, sendJson, withDeadline } from "./http";
 
 afterEach(discardPhones);
@@ -49,6 +50,21 @@ test("a transfer gets its whole deadline again whenever bytes move", async () =>
     waits = clock.waits();
     return { status: 200, body: "" };
   });
+
+  expect(waits).toEqual([45_000]);
+});
+
+test("an answer gets its whole deadline again whenever a part of it arrives", async () => {
+  const { clock, device } = deviceWithClock();
+  let waits: number[] = [];
+  const fetch: Fetch = async (_url, { onProgress }) => {
+    await clock.advance(40_000);
+    onProgress?.();
+    waits = clock.waits();
+    return { status: 200, text: async () => "" };
+  };
+
+  await sendJson({ ...device, fetch }, "/sync/pull");
 
   expect(waits).toEqual([45_000]);
 });

@@ -3,9 +3,9 @@ import type { z } from "zod";
 import type { CoreDevice, HttpAnswer } from "../device";
 import { isDiskFull } from "./diskFull";
 
-/** How long a request may stay silent. A transfer gets as long again whenever bytes move. */
+/** How long a request may stay silent. It gets as long again whenever bytes move. */
 const DEADLINE_MS = 45_000;
-/** fetch tells of no progress, so a body gets the time that it takes at 10 kB a second. */
+/** fetch tells of no progress in sending, so a body gets the time that it takes at 10 kB a second. */
 const SLOWEST_BYTES_PER_MS = 10;
 
 const RETRIED_STATUSES = [408, 429];
@@ -66,12 +66,13 @@ export function sendJson(
   headers: Headers = {},
 ): Promise<HttpAnswer> {
   const json = body && JSON.stringify(body);
-  async function request(signal: AbortSignal): Promise<HttpAnswer> {
+  async function request(signal: AbortSignal, onProgress: () => void): Promise<HttpAnswer> {
     const response = await device.fetch(device.apiUrl + path, {
       method: json ? "POST" : "GET",
       headers: json ? { ...headers, "content-type": "application/json" } : headers,
       body: json,
       signal,
+      onProgress,
     });
     return { status: response.status, body: await response.text() };
   }

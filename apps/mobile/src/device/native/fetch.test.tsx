@@ -56,3 +56,13 @@ test("a request that was aborted beforehand is never sent", async () => {
 
   expect(request.send).not.toHaveBeenCalled();
 });
+
+test("each part of an answer is reported as it arrives", () => {
+  const onProgress = jest.fn();
+  const { signal } = new AbortController();
+  void fetchWhole("https://api.test/sync/pull", { method: "GET", headers: {}, signal, onProgress });
+
+  request.onprogress();
+
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});

@@ -1,7 +1,7 @@
 import type { Fetch } from "../network";
 
 /** On Android, the text() of Expo's fetch never settles when the connection drops mid-answer. */
-export const fetchWhole: Fetch = (url, { method, headers, body, signal }) =>
+export const fetchWhole: Fetch = (url, { method, headers, body, signal, onProgress }) =>
   new Promise((resolve, reject) => {
     const fail = (): void => reject(new TypeError("Network request failed"));
     if (signal.aborted) return fail();
@@ -12,6 +12,7 @@ export const fetchWhole: Fetch = (url, { method, headers, body, signal }) =>
     request.onloadend = () => signal.removeEventListener("abort", abort);
     request.onload = () =>
       resolve({ status: request.status, text: async () => request.responseText });
+    request.onprogress = () => onProgress?.();
     request.onerror = fail;
     request.ontimeout = fail;
     request.onabort = fail;

@@ -49,3 +49,12 @@ test("removing a folder takes all that is in it", async () => {
 
   expect(await files.exists("site/tiles/0/0.png")).toBe(false);
 });
+
+test.each([
+  [2, [1, 2]],
+  [9, [1, 2, 3]],
+])("the first %i bytes of a file of three are %j", async (length, start) => {
+  await files.write("site/model", Uint8Array.of(1, 2, 3));
+
+  expect([...(await files.readStart(files.uriOf("site/model"), length))]).toEqual(start);
+});

@@ -15,10 +15,20 @@ function removeIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+async function readStart(uri: string, length: number): Promise<Uint8Array> {
+  const handle = new File(uri).open();
+  try {
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 export const files: Files = {
   uriOf: (path) => fileAt(path).uri,
   exists: async (path) => fileAt(path).exists,
   readBytes: async (uri) => new File(uri).bytes(),
+  readStart,
   readText: async (uri) => new File(uri).text(),
   readBase64: async (uri) => new File(uri).base64(),
   write: async (path, content) => writableFileAt(path).write(content),
