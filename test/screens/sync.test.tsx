@@ -1,6 +1,7 @@
 import { describe, expect, test } from "@jest/globals";
 import { waitFor } from "@testing-library/react-native";
-import { aFakeSite, see, tap, type } from "../support/app";
+import { aFakeSite, openApp, phoneOf, see, tap, type } from "../support/app";
+import { anId } from "../support/builders";
 
 /** A supervisor in the task list, whose calls to the server then meet a fault. */
 async function withFault(...fault: Parameters<ReturnType<typeof aFakeSite>["backend"]["setMode"]>) {
@@ -133,4 +134,12 @@ describe("a task whose area was deleted meanwhile", () => {
 
     expect(await see("All your work has reached the server.")).toBeOnTheScreen();
   });
+});
+
+test("a link to someone else's project says that there is no access", async () => {
+  const { backend, site } = aFakeSite();
+
+  openApp(await phoneOf(backend, site.tiler), `/projects/${anId()}/tasks/${anId()}`);
+
+  expect(await see(/^You don't have access to this project/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { Drawing, DrawingVersion, Photo, RowsByEntity } from "@plumbmark/shared";
-import { and, count, eq, sql } from "drizzle-orm";
+import { and, count, eq, sql, type SQL } from "drizzle-orm";
 import { isIn, type Db } from "./database";
 import { isLive, shownField } from "./rows";
 import { downloads, rows, taskIndex, uploads, type Download } from "./schema";
@@ -26,6 +26,16 @@ export async function wantFilesOf(tx: Db, pulled: RowsByEntity): Promise<void> {
     ...task.map(({ id }) => id),
     ...photo.flatMap(({ rootId }) => rootId ?? []),
   ]);
+  await wantEarlierVersions(
+    tx,
+    sql`task.id`,
+    task.filter(({ drawingId }) => drawingId !== null),
+  );
+  await wantEarlierVersions(
+    tx,
+    sql`${taskIndex.drawingId}`,
+    drawing.filter(({ earlierVersions }) => earlierVersions.length > 0),
+  );
 
   const wanted = [
     ...drawing.map((sheet) => tilesOf(sheet)),
@@ -55,6 +65,22 @@ async function wantPhotosOf(tx: Db, taskIds: string[]): Promise<void> {
       AND photo.id NOT IN (SELECT entityId FROM ${uploads})`);
 }
 
+/** Notes the earlier versions that unclosed tasks are pinned on, where `column` names a pulled row. */
+async function wantEarlierVersions(tx: Db, column: SQL, pulled: { id: string }[]): Promise<void> {
+  if (pulled.length === 0) return;
+  const ids = pulled.map(({ id }) => id);
+  await tx.run(sql`
+    INSERT OR IGNORE INTO ${downloads} (url, kind, entityId, label)
+    SELECT earlier.value ->> 'tilesUrl' AS url, 'tiles', drawing.id, drawing.shown ->> 'name'
+    FROM (
+      SELECT DISTINCT ${taskIndex.drawingId}, task.shown ->> 'drawingVersion' AS version
+      FROM ${rows} AS task JOIN ${taskIndex} ON ${taskIndex.key} = task.key
+      WHERE ${isIn(column, ids)} AND ${isUnclosed}) AS pin
+    CROSS JOIN ${rows} AS drawing ON drawing.id = pin.drawingId
+    CROSS JOIN json_each(drawing.shown, '$.earlierVersions') AS earlier
+    WHERE earlier.value ->> 'version' = pin.version AND url IS NOT NULL`);
+}
+
 const isUnclosed = sql`${taskIndex.status} <> 'closed'`;
 const currentAddresses = ["tilesUrl", "modelUrl", "geoJsonUrl", "logoUrl", "smallUrl"].map(
   shownField,
@@ -63,6 +89,14 @@ const currentAddresses = ["tilesUrl", "modelUrl", "geoJsonUrl", "logoUrl", "smal
 const isCurrent = sql`EXISTS (
   SELECT 1 FROM ${rows}
   WHERE ${rows.id} = ${downloads.entityId} AND ${isLive} AND ${downloads.url} IN ${currentAddresses})`;
+const isPinnedEarlierVersion = sql`${downloads.kind} = 'tiles' AND EXISTS (
+  SELECT 1 FROM ${rows}
+  CROSS JOIN json_each(${rows.shown}, '$.earlierVersions') AS earlier
+  CROSS JOIN ${taskIndex} ON ${taskIndex.drawingId} = ${rows.id} AND ${isUnclosed}
+  CROSS JOIN ${rows} AS task ON task.key = ${taskIndex.key}
+  WHERE ${rows.id} = ${downloads.entityId} AND ${isLive}
+    AND earlier.value ->> 'tilesUrl' = ${downloads.url}
+    AND earlier.value ->> 'version' = task.shown ->> 'drawingVersion')`;
 const isOfUnclosedTask = sql`EXISTS (
   SELECT 1 FROM ${rows} JOIN ${taskIndex} ON ${taskIndex.key} = ${rows.key}
   WHERE ${rows.id} = ${downloads.taskId} AND ${isUnclosed})`;
@@ -70,7 +104,7 @@ const isPhoto = eq(downloads.kind, "photo");
 const isWanted = and(
   eq(downloads.isDone, false),
   sql`(NOT ${isPhoto} OR ${isOfUnclosedTask})`,
-  isCurrent,
+  sql`(${isCurrent} OR (${isPinnedEarlierVersion}))`,
 );
 
 /** What to fetch next: drawings before photos. */

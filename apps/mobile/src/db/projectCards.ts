@@ -1,11 +1,12 @@
 import type { Project, ProjectsResponse } from "@plumbmark/shared";
+import { and, eq, exists, notInArray } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "./database";
 import { writeMemo, type Memo } from "./memos";
 import { countUnsentWork, type UnsentWork } from "./outbox";
 import { findMembership, findToday, viewpointOf } from "./projects";
 import { getPull } from "./pulls";
-import { projectCards } from "./schema";
+import { projectCards, pulls, rows } from "./schema";
 import { countOpenTasks } from "./taskCounts";
 
 export const canCreateProjectsMemo: Memo<boolean> = {
@@ -27,6 +28,20 @@ export async function storeProjectList(
   await tx.delete(projectCards);
   for (const summary of projects) await tx.insert(projectCards).values({ id: summary.id, summary });
   await writeMemo(tx, canCreateProjectsMemo, canCreateProjects);
+}
+
+/** The projects that are still on this phone, though the server no longer lists them. */
+export async function listLostProjects(db: Db): Promise<string[]> {
+  const lost = await db
+    .select({ id: pulls.projectId })
+    .from(pulls)
+    .where(
+      and(
+        notInArray(pulls.projectId, db.select({ id: projectCards.id }).from(projectCards)),
+        exists(db.select({ key: rows.key }).from(rows).where(eq(rows.projectId, pulls.projectId))),
+      ),
+    );
+  return lost.map(({ id }) => id);
 }
 
 /**

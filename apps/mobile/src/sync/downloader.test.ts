@@ -1,6 +1,6 @@
-import type { Drawing } from "@plumbmark/shared";
+import type { Drawing, TaskStatus } from "@plumbmark/shared";
 import { zipSync } from "fflate";
-import { expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import type { FakeBackend } from "../../../../test/fake-backend";
 import { aDrawing, anId, aPhoto, onTask } from "../../../../test/support/builders";
 import { phoneOnFake } from "../../../../test/support/phoneOnFake";
@@ -168,4 +168,53 @@ test("a photo's file leaves the phone with its task", async () => {
   await phone.sync();
 
   expect(await phone.device.files.exists(path)).toBe(false);
+});
+
+test("a model is downloaded without being read into memory", async () => {
+  const { backend, phone } = await phoneOnFake();
+  const id = anId();
+  const modelUrl = backend.putFile("drawing", id, BYTES);
+  backend.put("drawing", aDrawing({ id, modelUrl }));
+  vi.spyOn(phone.device.files, "readBytes").mockRejectedValue(new Error("Out of memory"));
+
+  await phone.sync();
+
+  expect(await listDownloaded(phone.db(), [modelUrl])).toEqual([modelUrl]);
+});
+
+describe("a drawing's earlier version", () => {
+  async function withRevisedDrawing() {
+    const { backend, phone, site } = await phoneOnFake("supervisor", { pageSize: 1 });
+    const first = putDrawing(backend, zipSync({ "0/0_0.webp": BYTES }));
+    const revise = () =>
+      putDrawing(backend, zipSync({}), { id: first.id, version: 2, earlierVersions: [first] });
+    const place = { drawingId: first.id, drawingVersion: 1, pinX: 0.5, pinY: 0.5 };
+    const pinTask = (status: TaskStatus) => backend.put("task", site.aTask({ ...place, status }));
+    const isDownloaded = async () =>
+      (await listDownloaded(phone.db(), [String(first.tilesUrl)])).length > 0;
+    revise();
+    return { phone, pinTask, revise, isDownloaded };
+  }
+
+  test.each([
+    ["open", true],
+    ["closed", false],
+  ] as const)("with the pin of a task that is %s comes unasked: %s", async (status, comes) => {
+    const { phone, pinTask, isDownloaded } = await withRevisedDrawing();
+    pinTask(status);
+
+    await phone.sync();
+
+    expect(await isDownloaded()).toBe(comes);
+  });
+
+  test("comes too when the task is pulled before its drawing", async () => {
+    const { phone, pinTask, revise, isDownloaded } = await withRevisedDrawing();
+    pinTask("open");
+    revise();
+
+    await phone.sync();
+
+    expect(await isDownloaded()).toBe(true);
+  });
 });

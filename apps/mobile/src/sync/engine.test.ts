@@ -1,7 +1,8 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { anId } from "../../../../test/support/builders";
 import { phoneOnFake } from "../../../../test/support/phoneOnFake";
 import { aSite } from "../../../../test/support/site";
+import { ApiError } from "../services/http";
 
 /** A task is waiting, one round has failed, and the backend is well again. */
 async function withRetryWaiting() {
@@ -200,13 +201,32 @@ test("a fault in the open project doesn't hold up another's work", async () => {
   expect(await phone.outbox()).toEqual([]);
 });
 
-test("a project that the server doesn't know stops being a problem once it is left", async () => {
-  const { phone, site } = await phoneOnFake();
+test("a project that isn't one's own is no fault of the server", async () => {
+  const { phone } = await phoneOnFake();
+
   phone.account().sync.openProject(anId());
   await phone.settled();
 
-  phone.account().sync.openProject(site.project.id);
-  await phone.settled();
-
   expect(phone.problem()).toBeNull();
+});
+
+test("a project that was refused downloads once the person has been let in", async () => {
+  const { backend, phone, site } = await phoneOnFake();
+  const other = backend.addSite(aSite({ projectId: anId(), mailDomain: "example.org" }));
+  phone.account().sync.openProject(other.project.id);
+  await phone.settled();
+  backend.put("member", { ...other.viewer, userId: site.supervisor.userId });
+
+  await phone.sync();
+
+  expect(await phone.row("project", other.project.id)).not.toBeNull();
+});
+
+test("a downloaded project stays on the phone when its pull is refused", async () => {
+  const { phone, task } = await phoneOnFake();
+  vi.spyOn(phone.account().api, "pull").mockRejectedValue(new ApiError("refused", "No such route"));
+
+  await phone.sync();
+
+  expect([phone.problem(), await phone.rows("task")]).toEqual(["serverFault", [task]]);
 });

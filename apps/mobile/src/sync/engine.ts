@@ -29,12 +29,14 @@ export interface SyncEngine {
   afterSave(): void;
   /** Keeps this project up to date, besides those with unsent work. */
   openProject(projectId: string): void;
+  /** Takes these projects along in the next round, though they may not be open. */
+  syncOnce(projectIds: string[]): void;
 }
 
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { device, database } = context;
   const status = createSignal<SyncStatus>({ isSyncing: false, problem: null });
-  const withNewFiles: string[] = [];
+  const dueOnce: string[] = [];
   let openProjectId: string | null = null;
   let isStarted = false;
   let failures = 0;
@@ -42,10 +44,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   let isUrgent = false;
   let cancelTimer: Stop | undefined;
 
-  const transfers = createTransfers(context, (projectIds) => {
-    withNewFiles.push(...new Set(projectIds));
-    afterSave();
-  });
+  const transfers = createTransfers(context, syncOnce);
 
   async function syncProject(projectId: string): Promise<void> {
     let next: Promise<FetchedPage> | null = null;
@@ -62,7 +61,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   async function syncProjects(): Promise<void> {
     const withWork = await projectsWithUnsentWork(database.db);
-    const due = new Set([openProjectId ?? [], withWork, withNewFiles.splice(0)].flat());
+    const due = new Set([openProjectId ?? [], withWork, dueOnce.splice(0)].flat());
 
     const errors: unknown[] = [];
     for (const projectId of due) {
@@ -110,6 +109,11 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     if (isStarted) void runRound();
   }
 
+  function syncOnce(projectIds: string[]): void {
+    dueOnce.push(...new Set(projectIds));
+    afterSave();
+  }
+
   function start(): Stop {
     const listeners = [
       device.appState.onForeground(() => void syncNow()),
@@ -129,5 +133,5 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     if (isStarted) void syncNow();
   }
 
-  return { status, transfers, start, syncNow, afterSave, openProject };
+  return { status, transfers, start, syncNow, afterSave, openProject, syncOnce };
 }

@@ -3,9 +3,13 @@ import type { Db } from "../db/database";
 import { wantFilesOf } from "../db/downloads";
 import { getPull } from "../db/pulls";
 import { pulls, type Pull } from "../db/schema";
+import { ApiError } from "../services/http";
 import type { SyncContext } from "./context";
 import { replayWaiting } from "./replay";
 import { dropHiddenTasks, dropStale, markAllStale, storeServerRows } from "./serverRows";
+
+// The server can't read it, and so starts from nothing once the person has been let in.
+const NO_ACCESS_CURSOR = "noAccess";
 
 export interface FetchedPage {
   page: PullResponse;
@@ -61,8 +65,26 @@ async function fetchPage(
   projectId: string,
   cursor: string | undefined,
 ): Promise<FetchedPage> {
-  const page = await api.pull(projectId, cursor);
+  const page = await api.pull(projectId, cursor).catch(async (error: unknown) => {
+    const isRefused = error instanceof ApiError && error.kind === "refused";
+    // Even a deactivated member gets an answer, so a refusal after any answer is the server's fault.
+    const wasEverAnswered = cursor !== undefined && cursor !== NO_ACCESS_CURSOR;
+    if (!isRefused || wasEverAnswered) throw error;
+    return noAccessPage(device.clock.now());
+  });
   return { page, phoneTime: device.clock.now() };
+}
+
+/** A project that isn't the person's is one of which they may see nothing. */
+function noAccessPage(now: Date): PullResponse {
+  return {
+    rows: {},
+    hidden: [],
+    cursor: NO_ACCESS_CURSOR,
+    more: false,
+    restart: false,
+    now: now.toISOString(),
+  };
 }
 
 async function storePage(tx: Db, projectId: string, page: PullResponse): Promise<void> {

@@ -1,4 +1,3 @@
-import { projectsResponseSchema } from "@plumbmark/shared";
 import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import Building2 from "lucide-react-native/icons/building-2";
@@ -18,10 +17,11 @@ import { SignOutSheet } from "../../components/SignOutSheet";
 import { SyncStrip } from "../../components/SyncStrip";
 import { Text } from "../../components/Text";
 import { readMemo } from "../../db/memos";
-import { canCreateProjectsMemo, listProjectCards, storeProjectList } from "../../db/projectCards";
+import { canCreateProjectsMemo, listProjectCards } from "../../db/projectCards";
 import { useLocalQuery } from "../../hooks/useLocalQuery";
 import { useAccount } from "../../providers/AccountProvider";
 import { ApiError } from "../../services/http";
+import { refreshProjectList } from "../../services/projectList";
 import { ProjectCardView } from "./ProjectCardView";
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -77,14 +77,11 @@ export function ProjectListScreen(): ReactNode {
 
 function ProjectCards(): ReactNode {
   const { t } = useTranslation();
-  const { api, database, device, user } = useAccount();
+  const account = useAccount();
+  const { device, user } = account;
   const list = useQuery({
     queryKey: ["projectList"],
-    async queryFn() {
-      const answer = await api.get("/projects", projectsResponseSchema);
-      await database.write("rows", (tx) => storeProjectList(tx, answer));
-      return answer.projects.length;
-    },
+    queryFn: () => refreshProjectList(account),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
