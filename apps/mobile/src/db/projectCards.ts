@@ -1,6 +1,7 @@
 import type { Project, ProjectsResponse } from "@plumbmark/shared";
 import { and, eq, exists, notInArray } from "drizzle-orm";
 import { z } from "zod";
+import { alphabetically } from "../services/alphabetically";
 import type { Db } from "./database";
 import { writeMemo, type Memo } from "./memos";
 import { countUnsentWork, type UnsentWork } from "./outbox";
@@ -74,5 +75,5 @@ export async function listProjectCards(
     }
     cards.push(card);
   }
-  return cards.sort((a, b) => a.project.name.localeCompare(b.project.name));
+  return cards.sort((a, b) => alphabetically(a.project.name, b.project.name));
 }
