@@ -1,6 +1,7 @@
 import { createContext, useState, type ReactNode } from "react";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { layout, sizes } from "../theme";
 import { useProvided } from "./useProvided";
 
@@ -18,6 +19,7 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<string | null>(null);
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
 
   return (
     <ToastContext value={setMessage}>
@@ -28,6 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           visible
           duration={TOAST_DURATION_MS}
           onDismiss={() => setMessage(null)}
+          accessibilityLiveRegion="none"
           pointerEvents="none"
           wrapperStyle={[layout.column, { top: insets.top + sizes.row, bottom: "auto" }]}
         >

@@ -7,6 +7,7 @@ import {
 } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { colours, space } from "../../theme";
 import { Text } from "../Text";
 import { useTypedText } from "./useTypedText";
@@ -17,6 +18,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "error" | "label"> 
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactNode {
+  useAnnouncement(error);
   if (!error) return null;
   return (
     <Text role="alert" variant="meta" colour={colours.danger} style={styles.error}>
