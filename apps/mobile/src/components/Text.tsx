@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { type } from "../theme";
+import { LARGEST_TEXT_SCALE, type } from "../theme";
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof type;
@@ -18,6 +18,7 @@ export function Text({
   const color = colour ?? type[variant].color;
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[type[variant], { color }, isCentred && { textAlign: "center" }, style]}
       {...rest}
     />

@@ -48,6 +48,9 @@ export const sizes = {
   column: 640,
 } as const;
 
+/** Android's largest. iOS goes on to 3.6, where a row's pill leaves its title no room. */
+export const LARGEST_TEXT_SCALE = 2;
+
 export const type = StyleSheet.create({
   display: { fontSize: 28, fontWeight: "700", color: colours.text },
   title: { fontSize: 18, fontWeight: "600", color: colours.text },

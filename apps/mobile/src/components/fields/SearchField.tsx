@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { colours, layout, radius, sizes, space, type } from "../../theme";
+import { colours, LARGEST_TEXT_SCALE, layout, radius, sizes, space, type } from "../../theme";
 import { IconButton } from "../IconButton";
 import { useTypedText } from "./useTypedText";
 
@@ -30,6 +30,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         style={styles.input}
       />
       {value !== "" && (

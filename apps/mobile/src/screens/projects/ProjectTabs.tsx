@@ -30,6 +30,8 @@ export function ProjectTabs(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colours.primary,
         tabBarInactiveTintColor: colours.secondaryText,
+        // The bar keeps its height, so a larger label would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: type.pill.fontSize, fontWeight: "500" },
         tabBarStyle: {
           height: sizes.thumbnail + insets.bottom,
