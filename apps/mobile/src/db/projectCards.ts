@@ -2,7 +2,6 @@ import type { Project, ProjectsResponse } from "@plumbmark/shared";
 import { and, eq, exists, notInArray } from "drizzle-orm";
 import { z } from "zod";
 import { alphabetically } from "../services/alphabetically";
-import { alphabetically } from "../services/alphabetically";
 import type { Db } from "./database";
 import { writeMemo, type Memo } from "./memos";
 import { countUnsentWork, type UnsentWork } from "./outbox";
