@@ -30,8 +30,6 @@ export interface SentRequest {
 /** Chooses for each request. It may wait first, which holds the request on its way. */
 export type ModeRule = (request: SentRequest) => Mode | Promise<Mode>;
 
-export type Line = ReturnType<typeof createLine>;
-
 const brokenConnection = () => new TypeError("Network request failed");
 
 function aborted(signal: AbortSignal) {

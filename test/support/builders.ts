@@ -45,10 +45,6 @@ export const aDrawing = builder("drawing", () => ({ areaId: anId(), name: "Floor
 export const aMapLayer = builder("mapLayer", () => ({ kind: "wmts", state: "ready" }));
 export const aStandardText = builder("standardText", () => ({ text: "Sealant missing" }));
 export const aListField = builder("listField", () => ({ name: "Room" }));
-export const aChecklistTemplate = builder("checklistTemplate", () => ({
-  name: "Wet room",
-  items: [{ id: anId(), text: "Membrane is whole" }],
-}));
 export const aChecklist = builder("checklist", () => ({
   templateId: anId(),
   areaId: anId(),
@@ -57,12 +53,6 @@ export const aChecklist = builder("checklist", () => ({
 }));
 export const aDailyLog = builder("dailyLog", () => ({ date: "2027-03-01" }));
 export const aSiteWalk = builder("siteWalk", () => ({ startedAt: CREATED_AT }));
-export const aVoiceNote = builder("voiceNote", () => ({
-  siteWalkId: anId(),
-  recordingId: anId(),
-  recordedAt: CREATED_AT,
-  durationMs: 4_000,
-}));
 export const aTask = builder("task", () => ({
   type: "snag",
   title: "Cracked tile",

@@ -6,8 +6,6 @@ import { nodeCoreDevice, type NodeDeviceOptions } from "./nodeCoreDevice";
 import { nodeCamera, nodeImages } from "./photos";
 import { standInViews } from "./views";
 
-export type NodeDevice = ReturnType<typeof nodeDevice>;
-
 /** A whole phone for screen tests. Every permission starts granted. */
 export function nodeDevice(options: NodeDeviceOptions & { timeZone?: string }) {
   const core = nodeCoreDevice(options);
