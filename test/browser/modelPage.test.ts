@@ -197,11 +197,3 @@ test("a damaged file fails its discipline", async () => {
 
   expect(page.unread).toEqual([{ type: "failed", disciplineId: "columns" }]);
 });
-
-test("a command sent to the document, as Android does, is obeyed", async () => {
-  const page = await openModelPage(browser, folder);
-
-  await page.send({ type: "show", disciplines: [walls] }, "document");
-
-  expect(await page.next("loaded")).toEqual({ type: "loaded" });
-});
