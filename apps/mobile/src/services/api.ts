@@ -1,8 +1,9 @@
-import { pullResponseSchema, pushResponseSchema, t, uploadResponseSchema } from "@plumbmark/shared";
+import { pullResponseSchema, receiptSchema, t, uploadResponseSchema } from "@plumbmark/shared";
 import type {
   PullResponse,
   PushItem,
   PushResponse,
+  PushResult,
   RowsByEntity,
   UploadFields,
 } from "@plumbmark/shared";
@@ -25,6 +26,9 @@ export interface Api {
 
 // The server checked each row when it stored it. Checking them again would double a download's time.
 const pageSchema = pullResponseSchema.extend({ rows: z.custom<RowsByEntity>(Boolean) });
+const resultsSchema = z.object({
+  results: z.array(receiptSchema.extend({ row: z.custom<PushResult["row"]>(Boolean).optional() })),
+});
 
 // Put after the server's address, anything else could carry the token to another host or route.
 const MEDIA_PATH = /^\/media(\/\w[\w.-]*)+$/;
@@ -77,7 +81,7 @@ export function createApi(device: CoreDevice, session: Session): Api {
           headers,
         ),
       );
-      return readAnswer(pushResponseSchema, answer);
+      return readAnswer(resultsSchema, answer);
     },
     pull(projectId, since) {
       const sinceQuery = since === undefined ? "" : `&since=${encodeURIComponent(since)}`;

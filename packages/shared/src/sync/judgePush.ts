@@ -75,8 +75,8 @@ export async function judgePush(
   const earlier = await source.receipts(request.items.map((item) => item.id));
   const receiptsById = new Map(earlier.map((receipt) => [receipt.id, receipt]));
   const receipts: Receipt[] = [];
-  for (const sent of request.items) {
-    const receipt = receiptsById.get(sent.id) ?? (await decide(batch, sent));
+  for (const [index, sent] of request.items.entries()) {
+    const receipt = receiptsById.get(sent.id) ?? (await decide(batch, sent, items[index]));
     receiptsById.set(sent.id, receipt);
     receipts.push(receipt);
   }
@@ -121,9 +121,13 @@ function idsOf(entity: EntityName, items: PushItem[]): string[] {
   return items.filter((item) => item.entity === entity).map((item) => item.entityId);
 }
 
-async function decide(batch: Batch, sent: { id: string }): Promise<Receipt> {
+async function decide(
+  batch: Batch,
+  sent: { id: string },
+  read: PushItem | undefined,
+): Promise<Receipt> {
   try {
-    const item = parseOrRefuse(pushItemSchema, sent);
+    const item = read ?? parseOrRefuse(pushItemSchema, sent);
     if (item.op === "create" && batch.takenIds.has(item.entityId)) throw alreadyExists(item);
     return await apply(batch, {
       ...item,

@@ -18,8 +18,12 @@ CREATE TRIGGER taskAdded AFTER INSERT ON rows WHEN new.entity = 'task' BEGIN
   VALUES (new.key, concat_ws(' ', new.shown ->> 'title', new.shown ->> 'description'));
 END;
 
+-- The server's answer to an edit mostly differs from what is shown in these three alone.
 CREATE TRIGGER taskChanged AFTER UPDATE OF shown ON rows
-WHEN new.entity = 'task' AND new.shown <> old.shown BEGIN
+WHEN new.entity = 'task'
+  AND json_remove(new.shown, '$.changeNumber', '$.updatedAt', '$.editTimes')
+    <> json_remove(old.shown, '$.changeNumber', '$.updatedAt', '$.editTimes')
+BEGIN
   DELETE FROM taskIndex WHERE key = old.key;
   INSERT INTO taskIndex (
     key, id, projectId, number, status, type, areaId, responsibleCompanyId,
