@@ -39,6 +39,7 @@ test("it is hidden when toggled off", async () => {
 
   await tap("Layers");
   fireEvent(await screen.findByLabelText("Harbour map"), "valueChange", false);
+  await tap("Close");
 
   await waitFor(() => expect(tileLayers()).toEqual([]));
 });

@@ -77,7 +77,7 @@ test("a layer that is off by default can be switched on", async () => {
   backend.put("mapLayer", aMapLayer({ ...ORTHO, visible: false }));
   await openAs("tiler", "/map");
 
-  await tap("Layers", /^Orthophoto/);
+  await tap("Layers", /^Orthophoto/, "Close");
 
   expect(map().tileLayers).toMatchObject([{ template: "https://maps.invalid/{z}/{x}/{y}" }]);
 });

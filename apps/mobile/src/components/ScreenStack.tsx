@@ -1,13 +1,13 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { Portal } from "react-native-paper";
+import { SheetHost } from "./SheetHost";
 
 const PROJECT_ROUTE = "projects/[projectId]";
 
 /** A sheet renders at the nearest host, so each stack has its own, under its own providers. */
 export function ScreenStack(): ReactNode {
   return (
-    <Portal.Host>
+    <SheetHost>
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
@@ -17,6 +17,6 @@ export function ScreenStack(): ReactNode {
           gestureEnabled: route.name !== PROJECT_ROUTE,
         })}
       />
-    </Portal.Host>
+    </SheetHost>
   );
 }

@@ -15,6 +15,7 @@ import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colours, layout, radius, space } from "../theme";
 import { IconButton } from "./IconButton";
+import { useSheetLayer } from "./SheetHost";
 import { Text } from "./Text";
 
 interface SheetProps {
@@ -36,6 +37,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function ShownSheet({ title, onClose, children, footer, holdsRows }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const layer = useSheetLayer();
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -50,7 +52,7 @@ function ShownSheet({ title, onClose, children, footer, holdsRows }: SheetProps)
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
-        aria-modal
+        {...layer}
         style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
       >
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
