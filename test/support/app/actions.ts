@@ -7,6 +7,7 @@ type Words = string | RegExp;
 
 /** The size that a drawing or a photo gets on the screen. */
 export const VIEWPORT = { width: 400, height: 600 };
+const PHOTO_CORNER = { x: 20, y: 250 };
 
 /** Waits until the text is on the screen. */
 export async function see(text: Words) {
@@ -50,8 +51,10 @@ export async function longPress(at = { x: 200, y: 300 }) {
 /** Drags a finger over the photo in the markup screen. */
 export async function drawOnPhoto(...points: [x: number, y: number][]) {
   const canvas = await screen.findByLabelText("Photo to draw on");
-  const touches = points.map(([locationX, locationY]) => ({
-    nativeEvent: { locationX, locationY },
+  // As on Android, only the first touch's location is sure to be measured from the photo.
+  const [[locationX, locationY]] = points;
+  const touches = points.map(([x, y]) => ({
+    nativeEvent: { locationX, locationY, pageX: PHOTO_CORNER.x + x, pageY: PHOTO_CORNER.y + y },
   }));
   touches.forEach((touch, index) =>
     fireEvent(canvas, index === 0 ? "responderGrant" : "responderMove", touch),

@@ -1,5 +1,5 @@
-import type { MarkupPoint, MarkupShape, Size } from "@plumbmark/shared";
-import { useState, type ReactNode } from "react";
+import type { MarkupPoint, MarkupShape, Point, Size } from "@plumbmark/shared";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { fitPhoto, MarkedPhoto } from "../../components/photos/MarkedPhoto";
@@ -26,11 +26,19 @@ export function MarkupCanvas({
 }: MarkupCanvasProps): ReactNode {
   const { t } = useTranslation();
   const [stroke, setStroke] = useState<MarkupPoint[]>([]);
+  const corner = useRef<Point>({ x: 0, y: 0 });
   const size = fitPhoto(photo, viewport, "contain");
   const unfinished = shapeOfStroke(tool, stroke);
 
-  function pointOf({ nativeEvent }: GestureResponderEvent): MarkupPoint {
-    return toMarkupPoint({ x: nativeEvent.locationX, y: nativeEvent.locationY }, size);
+  // Android measures a moving touch's location from whichever view is under it by then.
+  function begin(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    extend(event);
+  }
+
+  function pointOf({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): MarkupPoint {
+    return toMarkupPoint({ x: pageX - corner.current.x, y: pageY - corner.current.y }, size);
   }
 
   function extend(event: GestureResponderEvent): void {
@@ -59,7 +67,7 @@ export function MarkupCanvas({
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
-          onResponderGrant={extend}
+          onResponderGrant={begin}
           onResponderMove={extend}
           onResponderRelease={finish}
           onResponderTerminate={() => setStroke([])}
