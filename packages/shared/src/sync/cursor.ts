@@ -31,9 +31,3 @@ export function readCursor(text: string): Cursor | null {
   if (view === undefined) return null;
   return { view, changeNumber: Number(changeNumber), startedAt: Number(startedAt) };
 }
-
-/** Whether a pull began from nothing, and has yet to reach what the project held then. */
-export function isFullDownload(since: string | undefined): boolean {
-  const cursor = readCursor(since ?? "");
-  return cursor === null || cursor.changeNumber < cursor.startedAt;
-}

@@ -1,5 +1,5 @@
 export { isLocked } from "./checks";
-export { isFullDownload } from "./cursor";
+export { readCursor } from "./cursor";
 export * from "./fileOwner";
 export { judgeItem, type Verdict } from "./judgeItem";
 export * from "./judgePush";

@@ -1,7 +1,7 @@
 import { tables } from "@plumbmark/db";
 import {
-  isFullDownload,
   notFound,
+  readCursor,
   readPage,
   type PullQuery,
   type PullResponse,
@@ -16,15 +16,24 @@ const { installation, member, projectCounter } = tables;
 // give the installation a new id.
 const databaseId = sql<string>`(select left(md5(id::text || tableoid), 16) from ${installation})`;
 
-/** A project's full pages take turns, so that a crew's first morning doesn't slow anyone's polls. */
-export function pull(
+/** A project's large pages take turns, so that a crew's first morning doesn't slow anyone's polls. */
+export async function pull(
   dependencies: Dependencies,
   userId: string,
   query: PullQuery,
 ): Promise<PullResponse> {
   const read = (): Promise<PullResponse> => readPageOf(dependencies, userId, query);
-  if (!isFullDownload(query.since)) return read();
+  if (!(await isFarBehind(dependencies, query))) return read();
   return dependencies.turns(`download ${query.projectId}`, 1, read);
+}
+
+async function isFarBehind({ db, settings }: Dependencies, query: PullQuery): Promise<boolean> {
+  const [counter] = await db
+    .select()
+    .from(projectCounter)
+    .where(eq(projectCounter.projectId, query.projectId));
+  const pulled = readCursor(query.since ?? "")?.changeNumber ?? 0;
+  return (counter?.lastChangeNumber ?? 0) - pulled > settings.PULL_PAGE_SIZE / 2;
 }
 
 function readPageOf(
