@@ -55,9 +55,9 @@ export async function openModelPage(browser: Browser, folder: string) {
     return event;
   }
 
-  function send(command: PageCommand, target: "window" | "document" = "window") {
+  function send(command: PageCommand) {
     const event = JSON.stringify({ data: JSON.stringify(command) });
-    return page.evaluate(`${target}.dispatchEvent(new MessageEvent("message", ${event}))`);
+    return page.evaluate(`window.dispatchEvent(new MessageEvent("message", ${event}))`);
   }
 
   await writeFile(join(folder, "page.html"), modelPageHtml);

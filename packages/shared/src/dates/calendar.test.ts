@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { dayIn, daysBetween, isTimeZone, plusDays, plusYears, wallClock } from "./calendar";
 
 test.each([
+  ["Europe/Kyiv", "2027-03-01T22:00:00.000Z", "2027-03-02"],
   ["Europe/Oslo", "2027-03-01T22:59:59.999Z", "2027-03-01"],
   ["Europe/Oslo", "2027-03-01T23:00:00.000Z", "2027-03-02"],
   ["Europe/Oslo", "2027-07-01T22:00:00.000Z", "2027-07-02"],

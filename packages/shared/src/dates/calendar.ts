@@ -3,6 +3,13 @@ import { addDays, addYears, differenceInCalendarDays, format, parseISO } from "d
 /** A day in the project's time zone, as YYYY-MM-DD. Two of them compare as text. */
 export type CalendarDay = string;
 
+// An Android phone that gets no updates knows these zones only by their former names.
+const FORMER_ZONE_NAMES = new Map([
+  ["America/Nuuk", "America/Godthab"],
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["Pacific/Kanton", "Pacific/Enderbury"],
+]);
+
 // Making a formatter costs far more than using one.
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -10,7 +17,7 @@ function wallClockFormat(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     wallClockFormats.get(timeZone) ??
     new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: FORMER_ZONE_NAMES.get(timeZone) ?? timeZone,
       hourCycle: "h23",
       year: "numeric",
       month: "2-digit",
