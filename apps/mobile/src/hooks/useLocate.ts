@@ -4,7 +4,7 @@ import { useDevice } from "../providers/DeviceContext";
 import { waitForAccurateFix } from "../services/locate";
 import { useAction, useShowError, type Action } from "./useAction";
 
-interface Locate extends Action {
+export interface Locate extends Action {
   /** False once the person has refused location: "Locate me" is then hidden. */
   isOffered: boolean;
 }

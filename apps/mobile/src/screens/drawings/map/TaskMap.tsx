@@ -1,7 +1,6 @@
 import { isAccurate, type Drawing, type LatLng } from "@plumbmark/shared";
 import Info from "lucide-react-native/icons/info";
 import Layers from "lucide-react-native/icons/layers";
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useMemo, useState, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,6 +28,7 @@ import {
 import { taskAt } from "../../../services/maps/places";
 import { layout, tones } from "../../../theme";
 import { StackedTasksSheet } from "../viewer/SelectedTask";
+import { LocateButton } from "../LocateButton";
 import { LayersPanel } from "./LayersPanel";
 import { MapFoot } from "./MapFoot";
 import { useMapLayers } from "./useMapLayers";
@@ -80,15 +80,7 @@ export function TaskMap({ Map, site, drawing }: TaskMapProps): ReactNode {
         look="floating"
         onPress={() => setPanelOpen(true)}
       />
-      {locate.isOffered && (
-        <IconButton
-          icon={LocateFixed}
-          label={t("viewer.locate.label")}
-          look="floating"
-          isActive={locate.isBusy}
-          onPress={locate.run}
-        />
-      )}
+      <LocateButton locate={locate} />
     </>
   );
   const counts = { shown: pins.length, count: site.tasks.length };

@@ -6,7 +6,6 @@ import {
   type LatLng,
   type Point,
 } from "@plumbmark/shared";
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +23,7 @@ import { useTaskQuery } from "../../../hooks/useTaskQuery";
 import { useProject } from "../../../providers/ProjectProvider";
 import { useToast } from "../../../providers/ToastProvider";
 import { describePoorFix } from "../../../services/locate";
+import { LocateButton } from "../LocateButton";
 import type { Cluster } from "./clusters";
 import { OwnPosition, TaskMarkers } from "./Markers";
 import { Placing } from "./Placing";
@@ -113,15 +113,7 @@ export function PinBoard({
     else toast(hint);
   }
 
-  const buttons = drawing.georef && !drawing.deleted && locate.isOffered && (
-    <IconButton
-      icon={LocateFixed}
-      label={t("viewer.locate.label")}
-      look="floating"
-      isActive={locate.isBusy}
-      onPress={locate.run}
-    />
-  );
+  const buttons = drawing.georef && !drawing.deleted && <LocateButton locate={locate} />;
 
   return (
     <>
