@@ -44,7 +44,7 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: commaList.default(["loopback"]),
   CORS_ORIGINS: commaList.default([]),
   RUN_JOBS: z.stringbool().default(true).describe("true or false"),
-  PULL_PAGE_SIZE: z.coerce.number().int().min(1).default(4000).describe("a number of rows"),
+  PULL_PAGE_SIZE: z.coerce.number().int().min(1).default(2000).describe("a number of rows"),
   RVT_TO_IFC_COMMAND: argumentList
     .nullable()
     .default(null)
