@@ -51,6 +51,8 @@ export function nodeDatabases(folder: string) {
       const database = new Database(join(folder, name));
       // The phone's SQLite starts with foreign keys off, and no test here cuts the power.
       database.exec("PRAGMA foreign_keys = OFF; PRAGMA synchronous = OFF");
+      // expo-sqlite is built to keep temporary tables and statement journals in memory.
+      database.exec("PRAGMA temp_store = MEMORY");
       opened.push(database);
       return connectionTo(database);
     },

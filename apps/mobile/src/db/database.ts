@@ -19,6 +19,9 @@ export interface Database {
 
 export async function openDatabase(sqlite: Sqlite): Promise<Database> {
   await sqlite.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
+  // A long download changes the same index blocks over and over. A cache of 32 MB holds them, and
+  // a log of that size copies each to the database less often.
+  await sqlite.exec("PRAGMA cache_size = 8000; PRAGMA wal_autocheckpoint = 8000;");
   await migrate(sqlite);
 
   // There is one connection, so a statement sent during a transaction would become part of it.
