@@ -5,7 +5,7 @@ import { pathToFileURL } from "node:url";
 import { t } from "@plumbmark/shared/texts";
 import type { Conversion, ConversionJob } from "../conversion";
 
-export const CONVERSION_TIME_LIMIT_MS = 15 * 60_000;
+const CONVERSION_TIME_LIMIT_MS = 15 * 60_000;
 const CONVERSION_MEMORY_LIMIT_BYTES = 4 * 1024 ** 3;
 
 interface ChildOptions {
@@ -66,7 +66,8 @@ function startChild(order: Order): ChildProcess {
     // It leads a process group, so that a Revit converter that it starts is stopped with it.
     detached: true,
   });
-  return child.once("spawn", () => child.send(order));
+  // Sending fails if the child is stopped this early. Its end then tells why, as at any other time.
+  return child.once("spawn", () => child.send(order, (error) => error && stopGroup(child)));
 }
 
 function stopGroup(child: ChildProcess): void {
