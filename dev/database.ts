@@ -7,6 +7,8 @@ if (existsSync(".env")) process.loadEnvFile();
 export const DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/plumbmark_dev";
 
+export const DATABASE_NAME = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
+
 /** Another database on the same PostgreSQL server. */
 export function addressOf(database: string): string {
   const url = new URL(DATABASE_URL);
@@ -36,7 +38,8 @@ export async function createDatabase(name: string): Promise<void> {
 }
 
 export async function ensureDevDatabase(): Promise<void> {
-  const name = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
-  const { rowCount } = await onPostgres("select from pg_database where datname = $1", [name]);
-  if (rowCount === 0) await createDatabase(name);
+  const { rowCount } = await onPostgres("select from pg_database where datname = $1", [
+    DATABASE_NAME,
+  ]);
+  if (rowCount === 0) await createDatabase(DATABASE_NAME);
 }

@@ -1,10 +1,11 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { createRequire } from "node:module";
+import { homedir } from "node:os";
 import { resolve } from "node:path";
 import { runCommand } from "@plumbmark/api/runCommand";
 import { parseSettings } from "@plumbmark/api/settings";
 import { startServer } from "@plumbmark/api/startServer";
-import { DATABASE_URL, ensureDevDatabase } from "./database";
+import { DATABASE_NAME, DATABASE_URL, ensureDevDatabase } from "./database";
 import { loadDemoOnce } from "./demo/loadDemo";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/logins";
 import { startSmtpSink } from "./smtp-sink";
@@ -19,15 +20,17 @@ const ports = {
   wmts: Number(process.env.WMTS_PORT || 8091),
 };
 const apiUrl = `http://${host}:${ports.api}`;
+const metroReach = host === "127.0.0.1" ? "--localhost" : "--lan";
 const previewUrl = `http://localhost:${ports.preview}`;
 
 function startExpo(folder: string, options: string[], env: NodeJS.ProcessEnv): ChildProcess {
   const expo = createRequire(resolve(folder, "package.json")).resolve("expo/bin/cli");
-  return spawn(process.execPath, [expo, "start", "--offline", ...options], {
+  return spawn(process.execPath, [expo, "start", ...options], {
     cwd: folder,
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
       ...env,
@@ -66,7 +69,8 @@ await runCommand(async () => {
       SMTP_URL: sink.smtpUrl,
       MAIL_FROM: "Plumbmark <plumbmark@example.com>",
       PUBLIC_URL: apiUrl,
-      MEDIA_DIR: resolve(process.env.MEDIA_DIR || ".data/media"),
+      // Outside the clone, as the database is, so that a second clone finds the files of its rows.
+      MEDIA_DIR: process.env.MEDIA_DIR || resolve(homedir(), ".plumbmark", DATABASE_NAME),
       HOST: host,
       PORT: String(ports.api),
       CORS_ORIGINS: `${previewUrl},http://127.0.0.1:${ports.preview}`,
@@ -77,10 +81,12 @@ await runCommand(async () => {
   await loadDemoOnce(server, sink, wmts.url);
 
   const bundlers = [
-    startExpo("apps/mobile", ["--dev-client", "--port", String(ports.metro)], {
+    startExpo("apps/mobile", ["--dev-client", metroReach, "--port", String(ports.metro)], {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     }),
-    startExpo("dev/preview", ["--web", "--port", String(ports.preview)], { BROWSER: "none" }),
+    startExpo("dev/preview", ["--web", "--localhost", "--port", String(ports.preview)], {
+      BROWSER: "none",
+    }),
   ];
   console.log(describeSetup(wmts.url));
 
