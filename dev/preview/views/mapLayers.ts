@@ -1,4 +1,5 @@
-import type { Fix, MapPin, MapProps, Position, TileLayer } from "@plumbmark/mobile/src/device";
+import type { Fix, MapPin, MapProps, TileLayer } from "@plumbmark/mobile/src/device";
+import type { LatLng } from "@plumbmark/shared";
 import { PALETTE, PIN, pinSvg, STATUS_COLOURS } from "@plumbmark/shared";
 import * as leaflet from "leaflet";
 
@@ -41,7 +42,7 @@ export function positionDotOf(fix: Fix): leaflet.Layer {
 }
 
 /** A held finger, a held mouse button or a right click. */
-export function listenForLongPress(map: leaflet.Map, listener: (position: Position) => void): void {
+export function listenForLongPress(map: leaflet.Map, listener: (position: LatLng) => void): void {
   let timer: number | undefined;
   map.on("mouseup mouseout movestart contextmenu unload", () => window.clearTimeout(timer));
   map.on("contextmenu", ({ latlng: { lat, lng } }) => listener({ lat, lng }));

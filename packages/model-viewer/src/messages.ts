@@ -1,13 +1,12 @@
 import { z } from "zod";
 
-const pageDisciplineSchema = z.object({
-  id: z.string(),
+export interface PageDiscipline {
+  id: string;
   /** The name of a file beside the page, written with modelScript. */
-  scriptFile: z.string(),
+  scriptFile: string;
   /** The origin that the conversion gave. */
-  origin: z.tuple([z.number(), z.number(), z.number()]),
-});
-export type PageDiscipline = z.infer<typeof pageDisciplineSchema>;
+  origin: [number, number, number];
+}
 
 const modelElementSchema = z.object({
   globalId: z.string(),
@@ -18,15 +17,13 @@ const modelElementSchema = z.object({
 export type ModelElement = z.infer<typeof modelElementSchema>;
 
 /** From the app to the page, as JSON, once the page is ready. The page does them in order. */
-export const pageCommandSchema = z.discriminatedUnion("type", [
+export type PageCommand =
   /** Shows exactly these disciplines, and loads those that it hasn't yet. */
-  z.object({ type: z.literal("show"), disciplines: z.array(pageDisciplineSchema) }),
+  | { type: "show"; disciplines: PageDiscipline[] }
   /** Cuts away all above this fraction of the model's height. At 1 nothing is cut. */
-  z.object({ type: z.literal("cut"), height: z.number().min(0).max(1) }),
+  | { type: "cut"; height: number }
   /** Highlights and frames an element of a shown discipline. Null clears the highlight. */
-  z.object({ type: z.literal("select"), globalId: z.string().nullable() }),
-]);
-export type PageCommand = z.infer<typeof pageCommandSchema>;
+  | { type: "select"; globalId: string | null };
 
 /** From the page to the app, as JSON. */
 export const pageEventSchema = z.discriminatedUnion("type", [

@@ -1,16 +1,11 @@
-import type { CalendarDay, TaskStatus } from "@plumbmark/shared";
+import type { CalendarDay, LatLng, TaskStatus } from "@plumbmark/shared";
 import type { FeatureCollection } from "geojson";
 import type { ComponentType, Ref } from "react";
 import type { Fix, PickedPhoto } from "./capture";
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
-
 export interface MapBounds {
-  southWest: Position;
-  northEast: Position;
+  southWest: LatLng;
+  northEast: LatLng;
 }
 
 export interface TileLayer {
@@ -21,7 +16,7 @@ export interface TileLayer {
   maxZoom: number;
 }
 
-export interface MapPin extends Position {
+export interface MapPin extends LatLng {
   id: string;
   status: TaskStatus;
   label: string;
@@ -35,9 +30,9 @@ export interface MapProps {
   pins: MapPin[];
   ownPosition: Fix | null;
   onPressPin: (id: string) => void;
-  onLongPress: (position: Position) => void;
+  onLongPress: (position: LatLng) => void;
   /** The map has come to rest, with this in its middle. */
-  onMove: (middle: Position) => void;
+  onMove: (middle: LatLng) => void;
 }
 
 export interface WebViewHandle {

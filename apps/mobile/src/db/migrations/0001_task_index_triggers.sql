@@ -1,19 +1,17 @@
 -- Trigrams find any part of a word, in any letter case and script.
 CREATE VIRTUAL TABLE taskSearch USING fts5(text, tokenize = 'trigram remove_diacritics 1');
 
+-- The columns of taskIndex, in that table's order.
+CREATE VIEW taskToIndex AS
+SELECT
+  key, id, projectId, shown ->> 'number', shown ->> 'status', shown ->> 'type', shown ->> 'areaId',
+  shown ->> 'responsibleCompanyId', shown ->> 'responsibleMemberId', shown ->> 'dueDate',
+  shown ->> 'drawingId', shown ->> 'pinX', shown ->> 'pinY', shown ->> 'lat', shown ->> 'lng',
+  shown ->> 'standardTextId', shown ->> 'checklistId', shown ->> 'createdBy', shown ->> 'createdAt'
+FROM rows WHERE entity = 'task' AND NOT shown ->> 'deleted';
+
 CREATE TRIGGER taskAdded AFTER INSERT ON rows WHEN new.entity = 'task' BEGIN
-  INSERT INTO taskIndex (
-    key, id, projectId, number, status, type, areaId, responsibleCompanyId,
-    responsibleMemberId, dueDate, drawingId, pinX, pinY, lat, lng, standardTextId,
-    checklistId, createdBy, createdAt
-  ) SELECT
-    new.key, new.id, new.projectId, new.shown ->> 'number', new.shown ->> 'status',
-    new.shown ->> 'type', new.shown ->> 'areaId', new.shown ->> 'responsibleCompanyId',
-    new.shown ->> 'responsibleMemberId', new.shown ->> 'dueDate', new.shown ->> 'drawingId',
-    new.shown ->> 'pinX', new.shown ->> 'pinY', new.shown ->> 'lat', new.shown ->> 'lng',
-    new.shown ->> 'standardTextId', new.shown ->> 'checklistId', new.shown ->> 'createdBy',
-    new.shown ->> 'createdAt'
-  WHERE NOT new.shown ->> 'deleted';
+  INSERT INTO taskIndex SELECT * FROM taskToIndex WHERE key = new.key;
   INSERT INTO taskSearch (rowid, text)
   VALUES (new.key, concat_ws(' ', new.shown ->> 'title', new.shown ->> 'description'));
 END;
@@ -25,18 +23,7 @@ WHEN new.entity = 'task'
     <> json_remove(old.shown, '$.changeNumber', '$.updatedAt', '$.editTimes')
 BEGIN
   DELETE FROM taskIndex WHERE key = old.key;
-  INSERT INTO taskIndex (
-    key, id, projectId, number, status, type, areaId, responsibleCompanyId,
-    responsibleMemberId, dueDate, drawingId, pinX, pinY, lat, lng, standardTextId,
-    checklistId, createdBy, createdAt
-  ) SELECT
-    new.key, new.id, new.projectId, new.shown ->> 'number', new.shown ->> 'status',
-    new.shown ->> 'type', new.shown ->> 'areaId', new.shown ->> 'responsibleCompanyId',
-    new.shown ->> 'responsibleMemberId', new.shown ->> 'dueDate', new.shown ->> 'drawingId',
-    new.shown ->> 'pinX', new.shown ->> 'pinY', new.shown ->> 'lat', new.shown ->> 'lng',
-    new.shown ->> 'standardTextId', new.shown ->> 'checklistId', new.shown ->> 'createdBy',
-    new.shown ->> 'createdAt'
-  WHERE NOT new.shown ->> 'deleted';
+  INSERT INTO taskIndex SELECT * FROM taskToIndex WHERE key = new.key;
 END;
 
 CREATE TRIGGER taskReworded AFTER UPDATE OF shown ON rows

@@ -1,5 +1,6 @@
+import type { LatLng as Position } from "@plumbmark/shared";
 import type { LatLng, Region } from "react-native-maps";
-import type { MapBounds, Position } from "../views";
+import type { MapBounds } from "../views";
 
 /** In degrees, about 50 m. Bounds around a single pin have no size of their own. */
 const SMALLEST_SPAN = 0.0005;
