@@ -188,16 +188,25 @@ describe("the editor", () => {
     expect(await button("New tasks go to")).toBeOnTheScreen();
   });
 
-  test("is back as it was after the app is killed", async () => {
+  test("has what was typed after the app is killed", async () => {
     const { backend, phone } = await inEditor();
     await type("Title", "Half a thought");
+    await screen.findByDisplayValue("Half a thought");
+
+    backend.setMode("offline");
+    openApp(await killApp(backend, phone));
+
+    expect(await screen.findByDisplayValue("Half a thought")).toBeOnTheScreen();
+  });
+
+  test("has its photo after the app is killed", async () => {
+    const { backend, phone } = await inEditor();
     await tap("Camera");
     await button("Photo 1");
 
     backend.setMode("offline");
     openApp(await killApp(backend, phone));
 
-    expect(await screen.findByDisplayValue("Half a thought")).toBeOnTheScreen();
     expect(await button("Photo 1")).toBeOnTheScreen();
   });
 
@@ -274,6 +283,17 @@ describe("a pin", () => {
     await tap("Filter pins", "Open", "Done");
 
     expect(await button("Task #8, Open")).toBeOnTheScreen();
+  });
+
+  test("from an earlier version leads to that version", async () => {
+    const { backend, site, drawing, pinned, open } = aFloorPlan();
+    backend.put("drawing", { ...drawing, version: 2, earlierVersions: [drawing] });
+    backend.put("task", site.aTask({ ...pinned, number: 7, drawingVersion: 1 }));
+    await open();
+
+    await tap("Task #7, Open", /Placed on version 1/);
+
+    expect(await see("This is version 1. Show the current one.")).toBeOnTheScreen();
   });
 
   test("can be moved from the editor", async () => {
@@ -357,6 +377,17 @@ test("an admin georeferences a drawing from two typed positions", async () => {
   await tap("Save");
 
   await waitFor(() => expect(backend.rows("drawing")[0].georef?.scale).toBeCloseTo(100, 1));
+});
+
+test("an admin who stands on a point takes its position from the GPS", async () => {
+  const { drawing, openAs } = aFloorPlan();
+  const phone = await openAs("admin", `/drawings/${drawing.id}/georeference`);
+  phone.controls.setFix({ lat: 60.5, lng: 10.25, accuracy: 4 });
+  await layOutViewport();
+
+  await tap("Place here", "Use my position");
+
+  expect(await screen.findByDisplayValue("60.500000, 10.250000")).toBeOnTheScreen();
 });
 
 test("a drawing opens on its earlier version while the new one can't be fetched", async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "@jest/globals";
+import { describe, expect, jest, test } from "@jest/globals";
 import type { Task } from "@plumbmark/shared";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
@@ -8,6 +8,7 @@ import {
   killApp,
   layOutViewport,
   openApp,
+  pickDay,
   see,
   seeNo,
   tap,
@@ -62,6 +63,24 @@ describe("the task list", () => {
 
     const reassigned = { responsibleCompanyId: site.painters.id };
     await waitFor(() => expect(backend.rows("task")).toMatchObject([reassigned, reassigned]));
+  });
+
+  test("dates several tasks together", async () => {
+    const { backend } = await listOf({}, {});
+
+    await tap(
+      "Select tasks",
+      "Select all",
+      "With 2 tasks…",
+      "Set a due date",
+      "Due",
+      "Pick a date…",
+    );
+    await pickDay("2027-03-08");
+    await tap("Change 2 tasks");
+
+    const dated = { dueDate: "2027-03-08" };
+    await waitFor(() => expect(backend.rows("task")).toMatchObject([dated, dated]));
   });
 
   test("moves only those of the selected tasks that can go there", async () => {
@@ -181,6 +200,19 @@ describe("a task", () => {
 
     expect(await see(/This isn't on your phone/)).toBeOnTheScreen();
   });
+});
+
+test("a screen that crashes offers a way back", async () => {
+  const { backend, site, openAs } = aFakeSite();
+  const task = backend.put("task", site.aTask());
+  backend.put("photo", { ...aPhoto(onTask(task)), markupJson: "not markup" });
+  const reactsOwnReport = jest.spyOn(console, "error").mockImplementation(() => undefined);
+  await openAs("supervisor", `/tasks/${task.id}`);
+
+  await tap("Back to the start");
+
+  expect(await see("Projects")).toBeOnTheScreen();
+  reactsOwnReport.mockRestore();
 });
 
 test("a saved photo's markup can be undone and redrawn", async () => {

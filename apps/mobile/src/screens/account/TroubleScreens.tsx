@@ -13,7 +13,9 @@ import { rootCause } from "../../services/diskFull";
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { crashReporter } = useDevice();
-  useEffect(() => crashReporter.report(rootCause(error)), [crashReporter, error]);
+  useEffect(() => {
+    crashReporter.report(rootCause(error));
+  }, [crashReporter, error]);
 
   function startOver(): void {
     router.replace("/projects");
